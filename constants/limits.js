@@ -1,0 +1,26 @@
+export const NOTE_MAX = 280;
+export const EMAIL_MAX = 254;
+export const PASSWORD_MIN = 8;
+export const PASSWORD_MAX = 256;
+export const USERNAME_MIN = 3;
+export const USERNAME_MAX = 20;
+export const REFERRAL_CODE_LENGTH = 8;
+/** Leaves out 0 O Q, 1 I L, 2 Z, 5 S, 8 B and U V, which people mistake for each other. */
+export const REFERRAL_ALPHABET = "ACDEFGHJKMNPRTWXY34679";
+export const LEADERBOARD_SIZE = 100;
+export const CHARITY_PICKS = 3;
+export const SUGGESTIONS_PER_DAY = 3;
+export const NOTIFICATIONS_SHOWN = 100;
+
+export const SYNC_BATCH_CHANGES = 500;
+export const SYNC_PAGE_WRITES = 2000;
+export const SYNC_BODY_BYTES = 2 * 1024 * 1024;
+export const BODY_BYTES = 64 * 1024;
+
+export const SESSION_IDLE_DAYS = 180;
+export const RESET_LINK_MINUTES = 60;
+export const PASSKEY_CHALLENGE_MINUTES = 5;
+export const PASSKEYS_MAX = 20;
+export const ATTEMPT_WINDOW_MINUTES = 10;
+export const ATTEMPTS_PER_ADDRESS = 100;
+export const ATTEMPTS_PER_ACCOUNT = 20;
