@@ -1,0 +1,95 @@
+// The SQL of the local database. `records` holds what the server confirmed, `outbox` what it has not, and `state` the
+// rest. Values are stored as JSON, which carries any text unchanged. Callers must not overlap calls: on the web, two
+// open transactions both fail.
+
+import { NOTIFICATIONS_SHOWN } from "../constants/limits.js";
+
+/** What a kind of record is looked up or ordered by. */
+const rankOf = (row) => row.date ?? String(row.createdAt ?? "").padStart(16, "0");
+
+const jsonList = (query) => `(SELECT '[' || coalesce(group_concat(item), '') || ']' FROM (${query}))`;
+const recordsWhere = (condition) => jsonList(`SELECT data AS item FROM records WHERE ${condition}`);
+
+// One statement, because each is a round trip to another thread, and Home waits for this one.
+const LOAD = `SELECT
+  ${jsonList("SELECT '[' || json_quote(key) || ',' || value || ']' AS item FROM state")} AS state,
+  ${jsonList("SELECT '[' || position || ',' || change || ']' AS item FROM outbox ORDER BY position")} AS outbox,
+  ${recordsWhere("kind = 'acts'")} AS acts,
+  ${recordsWhere("kind = 'quotes'")} AS quotes,
+  ${recordsWhere("kind = 'pauses'")} AS pauses,
+  ${recordsWhere("kind = 'rollbacks'")} AS rollbacks,
+  ${recordsWhere(`kind = 'notifications' ORDER BY rank DESC LIMIT ${NOTIFICATIONS_SHOWN}`)} AS notifications,
+  ${recordsWhere("kind = 'completions' AND rank >= ?")} AS completions`;
+
+const PUT_RECORDS = `INSERT OR REPLACE INTO records (kind, key, rank, data)
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`;
+const REMOVE_RECORDS = "DELETE FROM records WHERE (kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))";
+const PUT_STATE = "INSERT OR REPLACE INTO state (key, value) SELECT value ->> 0, value ->> 1 FROM json_each(?)";
+
+/** `db` is an expo-sqlite database, already migrated. */
+export function createStore(db) {
+  async function runOnList(sql, list) {
+    if (list.length > 0) await db.runAsync(sql, [JSON.stringify(list)]);
+  }
+
+  async function completionsWhere(condition, values) {
+    const [{ found }] = await db.getAllAsync(
+      `SELECT ${recordsWhere(`kind = 'completions' AND ${condition}`)} AS found`,
+      values,
+    );
+    return JSON.parse(found);
+  }
+
+  return {
+    /** Everything that the app keeps in memory. Of the completions, only those from `since` on. */
+    async load(since) {
+      const [row] = await db.getAllAsync(LOAD, [since]);
+      const lists = Object.fromEntries(Object.entries(row).map(([name, text]) => [name, JSON.parse(text)]));
+      const outbox = lists.outbox.map(([position, change]) => ({ position, change }));
+      return { ...lists, outbox, state: Object.fromEntries(lists.state) };
+    },
+
+    completionsBetween: (first, last) => completionsWhere("rank BETWEEN ? AND ?", [first, last]),
+
+    /**
+     * Writes all of this or none of it:
+     * - `queue`: an outbox entry to add
+     * - `answeredThrough`: the position up to which the outbox is cleared
+     * - `dropConfirmed`: forget every record that came from the server, before `writes`
+     * - `writes`: `{ table, key, row }`, at most one for each row, where a null row removes
+     * - `state`: values to set, by key
+     */
+    async save({ queue, answeredThrough, dropConfirmed, writes = [], state = {} }) {
+      const enqueue = () =>
+        db.runAsync("INSERT INTO outbox (position, change) VALUES (?, ?)", [
+          queue.position,
+          JSON.stringify(queue.change),
+        ]);
+      const values = Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)]);
+      // A lone statement is a transaction already, and a member is waiting for this one.
+      if (queue && writes.length + values.length === 0) return void (await enqueue());
+
+      const kept = writes.filter(({ row }) => row);
+      const removed = writes.filter(({ row }) => !row);
+      await db.withTransactionAsync(async () => {
+        if (queue) await enqueue();
+        if (answeredThrough) await db.runAsync("DELETE FROM outbox WHERE position <= ?", [answeredThrough]);
+        if (dropConfirmed) await db.execAsync("DELETE FROM records WHERE kind <> 'rollbacks'");
+        await runOnList(
+          REMOVE_RECORDS,
+          removed.map(({ table, key }) => [table, key]),
+        );
+        await runOnList(
+          PUT_RECORDS,
+          kept.map(({ table, key, row }) => [table, key, rankOf(row), JSON.stringify(row)]),
+        );
+        await runOnList(PUT_STATE, values);
+      });
+    },
+
+    async wipe() {
+      await db.withTransactionAsync(() => db.execAsync("DELETE FROM outbox; DELETE FROM records; DELETE FROM state"));
+      await db.execAsync("VACUUM");
+    },
+  };
+}

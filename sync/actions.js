@@ -1,0 +1,80 @@
+import { clockRefusal } from "../utils/rules/clocks.js";
+import { completionsOn } from "../utils/rules/completions.js";
+import { pauseCovering } from "../utils/rules/pauses.js";
+import { dateIn } from "../utils/zones.js";
+
+/**
+ * What a member can do. Each action reads the clock and the zone when its turn comes, never from the screen, and
+ * resolves once the change is on disk: `{ change }` when queued, `{ refusal }` when not.
+ */
+export function createActions({ state, replica, inTurn, clock, newId, emit }) {
+  const todayAt = (at) => dateIn(at, state.getState().ledger.profile.settings.timezone);
+
+  async function commit(fields, at, madeOn, kept) {
+    const change = { id: newId(), at, madeOn, ...fields };
+    const refusal = await replica.commit(change, kept);
+    if (refusal) return { refusal };
+    emit("queued", change);
+    return { change };
+  }
+
+  /** Only a move of this device moves the profile, so a tablet left at home never pulls the zone back. */
+  async function noticeZone(at) {
+    const { ledger, kept, contact } = state.getState();
+    const timezone = clock.zone();
+    if (timezone === kept.seenZone || clockRefusal(todayAt(at), { notBefore: contact.serverTime })) return;
+    if (timezone === ledger.profile.settings.timezone) await replica.keep({ seenZone: timezone });
+    else await commit({ type: "zone", timezone }, at, dateIn(at, timezone), { seenZone: timezone });
+  }
+
+  /** Runs `task(at, today)` in turn, after the zone has caught up with the device. */
+  const now = (task) =>
+    inTurn(async () => {
+      if (!state.getState().ledger) return { refusal: "not_saved" };
+      const at = clock.now();
+      await noticeZone(at);
+      return task(at, todayAt(at));
+    }).catch(() => ({ refusal: "not_saved" }));
+
+  const make = (fields) => now((at, today) => commit(fields, at, today));
+
+  return {
+    /** Brings the zone and today's date up to the clock. */
+    async refresh() {
+      await now(() => ({}));
+      state.setState(({ ledger }) => ({ today: ledger && todayAt(clock.now()) }));
+    },
+
+    /**
+     * Also resolves to `{ alreadyDone }` for an act logged earlier today, which is what makes a double tap log once,
+     * and to `{ askAbout: pause }` until the member agrees to end the pause that covers today.
+     */
+    log: ({ actId, note, endsPauseId }) =>
+      now((at, today) => {
+        const { ledger } = state.getState();
+        if (completionsOn(ledger, today).some((done) => done.actId === actId)) return { alreadyDone: true };
+        const pause = pauseCovering(ledger, today);
+        if (pause && pause.id !== endsPauseId) return { askAbout: pause };
+        return commit({ type: "log", actId, note: note || undefined, endsPauseId: pause?.id }, at, today);
+      }),
+
+    undo: (completion) =>
+      now(async (at, today) => {
+        await replica.reachBackTo(completion.date);
+        return commit({ type: "undo", completionId: completion.id }, at, today);
+      }),
+
+    repair: (date) => make({ type: "repair", date }),
+    pause: (start, end) => make({ type: "pause", start, end }),
+    endPause: (pauseId) => make({ type: "endPause", pauseId }),
+    markRead: (notificationIds) => make({ type: "read", notificationIds }),
+
+    /** Dated after the values that it replaces, so that it wins even on a phone whose clock runs slow. */
+    changeSettings: (values) =>
+      now((at, today) => {
+        const { stamps } = state.getState().ledger.profile;
+        const after = Math.max(at, ...Object.keys(values).map((field) => stamps[field] ?? 0));
+        return commit({ type: "settings", values }, after, today);
+      }),
+  };
+}

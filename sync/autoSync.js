@@ -1,0 +1,55 @@
+import { MINUTE_MS } from "../utils/dates.js";
+
+const FIRST_RETRY_MS = 2000;
+const QUIET_INTERVAL_MS = 5 * MINUTE_MS;
+const LONGEST_WAIT_MS = 60 * MINUTE_MS;
+
+/** Doubles with each failure in a row. The random part keeps phones from all returning at once after an outage. */
+export function nextSyncDelay({ failures, problem, random }) {
+  if (!problem?.temporary) return QUIET_INTERVAL_MS;
+  const backoff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), QUIET_INTERVAL_MS) * (0.5 + random / 2);
+  return Math.min(Math.max(backoff, problem.retryAfterMs ?? 0), LONGEST_WAIT_MS);
+}
+
+/**
+ * Syncs now, after each write, on a timer, and whenever one of `wakers` (reconnect, foreground) calls back.
+ * Also checks the date and the zone on each minute, which is when midnight falls. Returns a function that stops it.
+ */
+export function startAutoSync(client, wakers) {
+  let failures = 0;
+  let syncTimer;
+  let minuteTimer;
+
+  function syncIn(delay) {
+    clearTimeout(syncTimer);
+    syncTimer = setTimeout(client.sync, delay);
+  }
+
+  function eachMinute() {
+    clearTimeout(minuteTimer);
+    minuteTimer = setTimeout(eachMinute, MINUTE_MS - (client.clock.now() % MINUTE_MS));
+    client.refresh();
+  }
+
+  function wake() {
+    failures = 0;
+    eachMinute();
+    syncIn(0);
+  }
+
+  const stops = [
+    client.on("queued", () => syncIn(0)),
+    client.on("synced", (problem) => {
+      failures = problem ? failures + 1 : 0;
+      syncIn(nextSyncDelay({ failures, problem, random: Math.random() }));
+    }),
+    ...wakers.map((listen) => listen(wake)),
+  ];
+  wake();
+
+  return () => {
+    stops.forEach((stop) => stop());
+    clearTimeout(syncTimer);
+    clearTimeout(minuteTimer);
+  };
+}
