@@ -1,0 +1,49 @@
+import { SESSION_IDLE_DAYS } from "../../constants/limits.js";
+import { DAY_MS } from "../../utils/dates.js";
+import { Problem } from "../problem.js";
+import { randomSecret, sha256 } from "./secrets.js";
+
+export const sessionsExpireBefore = (now) => now - SESSION_IDLE_DAYS * DAY_MS;
+
+export const accountDeleted = () => new Problem(401, "account_deleted", "This account was deleted.");
+
+/** Only a device that already holds the member's random id can match a deletion to it. */
+export const deletionId = (memberId) => sha256(`deleted ${memberId}`);
+
+/** A token starts with the member's id, so that a deleted account can be recognised after its sessions are gone. */
+export async function startSession(db, memberId, now) {
+  const token = `${memberId}.${randomSecret()}`;
+  await db
+    .insertInto("sessions")
+    .values({ tokenHash: sha256(token), memberId, createdAt: now, usedAt: now })
+    .execute();
+  return { memberId, token };
+}
+
+export const endSessions = (db, memberId, { exceptHash = "" } = {}) =>
+  db.deleteFrom("sessions").where("memberId", "=", memberId).where("tokenHash", "<>", exceptHash).execute();
+
+async function refuse(db, token) {
+  const deletion = await db
+    .selectFrom("deletionRequests")
+    .select("id")
+    .where("id", "=", deletionId(token.split(".")[0]))
+    .executeTakeFirst();
+  throw deletion ? accountDeleted() : new Problem(401, "session_expired", "Sign in again to keep syncing.");
+}
+
+/** The only source of a request's member: `{ memberId, tokenHash }`. */
+export async function authenticate(db, authorization, now) {
+  const token = /^Bearer (\S+)$/i.exec(authorization ?? "")?.[1] ?? "";
+  const tokenHash = sha256(token);
+  const session = await db
+    .selectFrom("sessions")
+    .select(["memberId", "usedAt"])
+    .where("tokenHash", "=", tokenHash)
+    .executeTakeFirst();
+  if (!session || session.usedAt < sessionsExpireBefore(now)) return refuse(db, token);
+  if (now - session.usedAt >= DAY_MS) {
+    await db.updateTable("sessions").set({ usedAt: now }).where("tokenHash", "=", tokenHash).execute();
+  }
+  return { memberId: session.memberId, tokenHash };
+}

@@ -1,0 +1,64 @@
+import Fastify from "fastify";
+import { BODY_BYTES } from "../constants/limits.js";
+import { associationFiles, passkeyRoutes } from "./accounts/passkeys.js";
+import { accountRoutes } from "./accounts/routes.js";
+import { charityRoutes } from "./community/charities.js";
+import { leaderboardRoutes } from "./community/leaderboard.js";
+import { referralRoutes } from "./community/referrals.js";
+import { publicOrigin } from "./config.js";
+import { curatorRoutes } from "./curator/routes.js";
+import { OPEN, guardRoutes } from "./http/access.js";
+import { limitByAddress } from "./http/attempts.js";
+import { answerErrors } from "./http/errors.js";
+import { servePages } from "./http/pages.js";
+import { privacyRoutes } from "./privacy/routes.js";
+import { syncRoutes } from "./sync/routes.js";
+
+const FEATURES = [
+  accountRoutes,
+  passkeyRoutes,
+  syncRoutes,
+  leaderboardRoutes,
+  referralRoutes,
+  charityRoutes,
+  privacyRoutes,
+  curatorRoutes,
+];
+
+/** The HTTP app, not yet listening. `app.routeTable` lists its API routes, and `app.services` is what they share. */
+export async function buildApp({ database, config, clock, log }) {
+  const app = Fastify({
+    // Requests are not logged at all. Faults are, by answerErrors.
+    logger: false,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: BODY_BYTES,
+    requestTimeout: 60_000,
+    exposeHeadRoutes: false,
+    routerOptions: { maxParamLength: 1400 },
+    ajv: { customOptions: { coerceTypes: false } },
+  });
+  const origin = () => publicOrigin(config, app.server.address()?.port);
+  const services = { ...database, config, clock, log, origin };
+  app.decorate("services", services);
+  app.decorate("routeTable", []);
+
+  answerErrors(app, services);
+  await servePages(app, services);
+  await limitByAddress(app, services);
+  associationFiles(app, services);
+
+  async function apiRoutes(api) {
+    guardRoutes(api, services, app.routeTable);
+    api.addHook("preSerialization", async (_request, reply, payload) => {
+      reply.header("cache-control", "no-store");
+      return { ...payload, serverTime: clock.now() };
+    });
+    api.get("/health", { config: OPEN }, async () => {
+      await database.db.selectFrom("meta").select("format").execute();
+      return { status: "ok" };
+    });
+    for (const routes of FEATURES) routes(api, services);
+  }
+  await app.register(apiRoutes, { prefix: "/api" });
+  return app;
+}

@@ -1,0 +1,94 @@
+import { sql } from "kysely";
+import { LEADERBOARD_SIZE } from "../../constants/limits.js";
+import { FORMS } from "../../utils/fields.js";
+import { lapseStanding } from "../../utils/rules/standing.js";
+import { findMember, ledgerOf, lockMembers, stillThere, updateMember } from "../accounts/members.js";
+import { isUniqueViolation, pick } from "../db/rows.js";
+import { LIMITED } from "../http/access.js";
+import { formSchema, readForm } from "../http/forms.js";
+import { Problem } from "../problem.js";
+
+/** The last column makes the order total. The index `members_ranking` has the same. */
+const RANKING = [
+  ["streak", "desc"],
+  ["best", "desc"],
+  ["streakAt", "asc"],
+  ["usernameKey", "asc"],
+];
+const SHOWN = ["username", "streak", "best"];
+
+/** Ends the streaks whose midnight has passed, with no request from their members. */
+export async function lapseStreaks(services) {
+  const { db, clock, skippingLocked } = services;
+  const now = clock.now();
+  const due = db.selectFrom("members").select("id").where("lapsesAt", "<=", now);
+  if (!(await due.limit(1).executeTakeFirst())) return;
+
+  // A row that is locked belongs to a sync in progress, which lapses it too.
+  await db
+    .updateTable("members")
+    .set({ streak: 0, streakAt: sql.ref("lapsesAt"), lapsesAt: null })
+    .where("id", "in", skippingLocked(due.where("streakAfter", "=", 0)))
+    .execute();
+
+  // The rare rest have a second run that takes over.
+  for (const { id } of await due.execute()) {
+    await db.transaction().execute(async (trx) => {
+      const member = (await lockMembers(services, trx, [id])).get(id);
+      if (!member) return;
+      const standing = lapseStanding(member, ledgerOf(member), now);
+      await updateMember(trx, id, pick(standing, ["streak", "streakAt", "lapsesAt", "streakAfter"]));
+    });
+  }
+}
+
+const ranked = (db) => db.selectFrom("members").where("usernameKey", "is not", null);
+
+export const topQuery = (db) =>
+  RANKING.reduce((query, [column, way]) => query.orderBy(column, way), ranked(db))
+    .select(SHOWN)
+    .limit(LEADERBOARD_SIZE);
+
+/** Those ahead of a member, as one count for each column of the ranking, so that each is a range of the index. */
+export const aheadQueries = (db, member) =>
+  RANKING.map(([column, way], depth) =>
+    RANKING.slice(0, depth)
+      .reduce((query, [tied]) => query.where(tied, "=", member[tied]), ranked(db))
+      .where(column, way === "desc" ? ">" : "<", member[column])
+      .select(db.fn.countAll().as("count")),
+  );
+
+async function rankOf(db, member) {
+  let rank = 1;
+  for (const query of aheadQueries(db, member)) rank += (await query.executeTakeFirstOrThrow()).count;
+  return rank;
+}
+
+export function leaderboardRoutes(api, services) {
+  const { db } = services;
+
+  api.get("/leaderboard", async ({ session }) => {
+    await lapseStreaks(services);
+    const member = stillThere(await findMember(db, "id", session.memberId));
+    if (!member.username) throw new Problem(409, "no_username", "Claim a username to see the leaderboard.");
+    const top = (await topQuery(db).execute()).map((row, index) => ({ rank: index + 1, ...row }));
+    const listed = top.find((row) => row.username === member.username);
+    return { top, own: listed ?? { rank: await rankOf(db, member), ...pick(member, SHOWN) } };
+  });
+
+  api.put("/account/username", { config: LIMITED, schema: formSchema(FORMS.username) }, async ({ session, body }) => {
+    const { username } = readForm(FORMS.username, body);
+    const usernameKey = username.toLowerCase();
+    const { numUpdatedRows } = await db
+      .updateTable("members")
+      .set({ username, usernameKey, version: sql`version + 1` })
+      .where("id", "=", session.memberId)
+      .where((eb) => eb.or([eb("usernameKey", "is", null), eb("usernameKey", "=", usernameKey)]))
+      .executeTakeFirst()
+      .catch((error) => {
+        throw isUniqueViolation(error) ? new Problem(409, "username_taken", "Username taken", "username") : error;
+      });
+    if (!numUpdatedRows) throw new Problem(409, "has_username", "You already have a username.", "username");
+    return { username };
+  });
+}

@@ -1,0 +1,25 @@
+import { Kysely, PostgresDialect, sql } from "kysely";
+import pg from "pg";
+
+const SCHEMA_LOCK = 428_001;
+
+// Every bigint here is an instant, a version or a count, and fits a JavaScript number.
+const types = { getTypeParser: (type) => (type === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(type)) };
+
+export function connectPostgres(connectionString) {
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A lost connection fails its query, and the pool opens another. Left unheard, the same event would end the process.
+  const ignore = () => {};
+  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+  return {
+    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    engine: "postgres",
+    tableOptions: sql``,
+    beforeMigrating: async () => {},
+    lockSchema: (trx) => sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
+    locking: (query) => query.forNoKeyUpdate(),
+    skippingLocked: (query) => query.forNoKeyUpdate().skipLocked(),
+    // Autovacuum reclaims deleted rows.
+    scrub: async () => {},
+  };
+}

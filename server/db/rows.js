@@ -1,0 +1,45 @@
+// The columns whose stored form differs from their value. A column's name means the same in every table.
+
+const JSON_TEXT = { store: JSON.stringify, read: JSON.parse };
+const FLAG = { store: Number, read: Boolean };
+
+const CODECS = {
+  settings: JSON_TEXT,
+  stamps: JSON_TEXT,
+  years: JSON_TEXT,
+  yearVersions: JSON_TEXT,
+  charityIds: JSON_TEXT,
+  // As a JSON string a note keeps a NUL or half an emoji, which a text column would refuse or replace.
+  note: JSON_TEXT,
+  curator: FLAG,
+  hasActed: FLAG,
+  read: FLAG,
+  active: FLAG,
+};
+
+function convert(row, way) {
+  const converted = {};
+  for (const [column, value] of Object.entries(row)) {
+    converted[column] = value !== null && CODECS[column] ? CODECS[column][way](value) : value;
+  }
+  return converted;
+}
+
+export const toStored = (row) => convert(row, "store");
+
+export const fromStored = (row) => convert(row, "read");
+
+export const pick = (row, columns) => Object.fromEntries(columns.map((column) => [column, row[column]]));
+
+export const isUniqueViolation = ({ code }) => code === "23505" || /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(code);
+
+/** Inserts `rows`, replacing any that have the same `keys`. */
+export function upsert(db, table, keys, rows) {
+  const others = Object.keys(rows[0]).filter((column) => !keys.includes(column));
+  const replacements = (eb) => Object.fromEntries(others.map((column) => [column, eb.ref(`excluded.${column}`)]));
+  return db
+    .insertInto(table)
+    .values(rows.map(toStored))
+    .onConflict((conflict) => conflict.columns(keys).doUpdateSet(replacements))
+    .execute();
+}

@@ -1,0 +1,44 @@
+import Sqlite from "better-sqlite3";
+import { Kysely, SqliteDialect, sql } from "kysely";
+
+const STATEMENTS_KEPT = 300;
+
+/** Kysely prepares each statement anew, which costs more than running it. */
+function withKeptStatements(file) {
+  const statements = new Map();
+  return {
+    close: () => file.close(),
+    prepare(text) {
+      if (!statements.has(text)) {
+        if (statements.size >= STATEMENTS_KEPT) statements.clear();
+        // Taking the write lock up front makes a transaction wait for an operator's command, not fail midway.
+        statements.set(text, file.prepare(text === "begin" ? "begin immediate" : text));
+      }
+      return statements.get(text);
+    },
+  };
+}
+
+export function connectSqlite(path) {
+  const file = new Sqlite(path);
+  file.pragma("synchronous = FULL");
+  file.pragma("foreign_keys = ON");
+  file.pragma("secure_delete = ON");
+  const db = new Kysely({ dialect: new SqliteDialect({ database: withKeptStatements(file) }) });
+  return {
+    db,
+    engine: "sqlite",
+    tableOptions: sql`without rowid`,
+    /** Writes to the file, so it waits until the format is known to be ours. */
+    beforeMigrating: () => sql`pragma journal_mode = wal`.execute(db),
+    // One writer at a time: being in a transaction is the lock.
+    lockSchema: async () => {},
+    locking: (query) => query,
+    skippingLocked: (query) => query,
+    /** Page splits leave stale copies of rows that `secure_delete` misses, and the log holds old pages. */
+    async scrub() {
+      await sql`vacuum`.execute(db);
+      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { readFields } from "../../utils/fields.js";
+import { Problem } from "../problem.js";
+
+/** Far above any field's own limit, which has the friendlier message. */
+export const TEXT = { type: "string", maxLength: 2000 };
+
+export const objectOf = (properties, required = Object.keys(properties)) => ({ type: "object", properties, required });
+
+/** The schema of a body that holds a form's fields, and the `others` that it must have. */
+export function formSchema(form, others = {}) {
+  const fields = Object.fromEntries(Object.keys(form).map((field) => [field, TEXT]));
+  return { body: objectOf({ ...fields, ...others }, Object.keys(others)) };
+}
+
+/** The cleaned values of a form, or a refusal of its first bad field. */
+export function readForm(form, body) {
+  const { values, problems } = readFields(form, body);
+  const [field] = Object.keys(problems);
+  if (field) throw new Problem(400, "invalid_field", problems[field], field);
+  return values;
+}

@@ -1,0 +1,50 @@
+import { systemClock } from "../utils/clock.js";
+import { MINUTE_MS } from "../utils/dates.js";
+import { buildApp } from "./app.js";
+import { openDatabase } from "./db/open.js";
+import { keepHouse } from "./housekeeping.js";
+import { faultLine } from "./http/errors.js";
+import { seedContent } from "./library/content.js";
+import { SetupError } from "./problem.js";
+
+/** How long a shutdown waits for requests under way. */
+const GRACE_MS = 10_000;
+
+function listenFailure(error, { host, port }) {
+  if (error.code === "EADDRINUSE") return new SetupError(`Port ${port} is in use. Set PORT to another one.`);
+  return new SetupError(`Can't listen on ${host}, port ${port} (${error.code}). Check HOST and PORT.`);
+}
+
+/** Migrates, seeds and listens. `close()` finishes the requests under way and then closes the database. */
+export async function startServer(config, { clock = systemClock, log = console.error } = {}) {
+  const database = await openDatabase(config);
+  let app;
+  try {
+    await seedContent(database.db);
+    app = await buildApp({ database, config, clock, log });
+    await app.listen({ host: config.host, port: config.port }).catch((error) => {
+      throw listenFailure(error, config);
+    });
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+
+  let chores;
+  const timer = setInterval(() => {
+    chores = keepHouse(app.services).catch((error) => log(faultLine("housekeeping", error)));
+  }, MINUTE_MS);
+
+  const host = ["127.0.0.1", "0.0.0.0", "::"].includes(config.host) ? "localhost" : config.host;
+  return {
+    app,
+    url: `http://${host.includes(":") ? `[${host}]` : host}:${app.server.address().port}`,
+    async close() {
+      clearInterval(timer);
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+      await Promise.all([app.close(), chores]);
+      clearTimeout(cutOff);
+      await database.db.destroy();
+    },
+  };
+}

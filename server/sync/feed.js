@@ -1,0 +1,53 @@
+// A member's feed: every write to their synced rows, numbered by a version that rises under the member's lock.
+
+import { SYNC_PAGE_WRITES } from "../../constants/limits.js";
+import { fromStored, upsert } from "../db/rows.js";
+
+/** The synced tables, each with the column that names a row. */
+const KEYS = { completions: "id", repairs: "date", pauses: "id", notifications: "id" };
+
+const ROWS_PER_STATEMENT = 1000;
+
+export function syncedRow(stored) {
+  const { memberId: _memberId, version: _version, ...row } = fromStored(stored);
+  return row;
+}
+
+/** Up to a page of `{ table, key, row, version }` after `cursor`, oldest first. A null row is a removal. */
+export async function readFeed(trx, memberId, cursor) {
+  const newer = (table) =>
+    trx
+      .selectFrom(table)
+      .selectAll()
+      .where("memberId", "=", memberId)
+      .where("version", ">", cursor)
+      .orderBy("version")
+      .limit(SYNC_PAGE_WRITES + 1)
+      .execute();
+
+  const feed = [];
+  for (const [table, key] of Object.entries(KEYS)) {
+    for (const row of await newer(table))
+      feed.push({ table, key: row[key], row: syncedRow(row), version: row.version });
+  }
+  for (const { kind, key, version } of await newer("removals")) feed.push({ table: kind, key, row: null, version });
+  feed.sort((a, b) => a.version - b.version);
+  return { writes: feed.slice(0, SYNC_PAGE_WRITES), more: feed.length > SYNC_PAGE_WRITES };
+}
+
+/** `writes` have their versions, and at most one is for each row. */
+export async function appendFeed(trx, memberId, writes) {
+  for (const [table, key] of Object.entries(KEYS)) {
+    const own = writes.filter((write) => write.table === table);
+    const rows = own.filter(({ row }) => row).map(({ row, version }) => ({ ...row, memberId, version }));
+    for (let first = 0; first < rows.length; first += ROWS_PER_STATEMENT) {
+      await upsert(trx, table, ["memberId", key], rows.slice(first, first + ROWS_PER_STATEMENT));
+    }
+
+    const removals = own.filter(({ row }) => !row).map(({ key, version }) => ({ memberId, kind: table, key, version }));
+    if (removals.length === 0) continue;
+    const gone = removals.map((removal) => removal.key);
+    await trx.deleteFrom(table).where("memberId", "=", memberId).where(key, "in", gone).execute();
+    await trx.insertInto("removals").values(removals).execute();
+  }
+}
