@@ -1,0 +1,58 @@
+import { rmSync } from "node:fs";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+
+/**
+ * The part of expo-sqlite that the store uses, on better-sqlite3, so that the real SQL runs under Node.
+ * Files are in `dir`, or in memory without one, where they outlive being closed as files would.
+ * `beforeStatement(sql)` may throw, to stand for a full disk or a crash.
+ */
+export function nodeSqlite({ dir, beforeStatement = () => {} } = {}) {
+  const inMemory = new Map();
+
+  function open(name) {
+    if (dir) return new Sqlite(join(dir, name));
+    if (!inMemory.has(name)) inMemory.set(name, new Sqlite(":memory:"));
+    return inMemory.get(name);
+  }
+
+  return {
+    /** For tests that look inside. */
+    open,
+
+    async deleteDatabaseAsync(name) {
+      if (dir) rmSync(join(dir, name));
+      else inMemory.delete(name);
+    },
+
+    async openDatabaseAsync(name) {
+      const file = open(name);
+      const statements = new Map();
+      function prepared(sql) {
+        beforeStatement(sql);
+        if (!statements.has(sql)) statements.set(sql, file.prepare(sql));
+        return statements.get(sql);
+      }
+      async function execAsync(sql) {
+        beforeStatement(sql);
+        file.exec(sql);
+      }
+      return {
+        execAsync,
+        runAsync: async (sql, values = []) => prepared(sql).run(values),
+        getAllAsync: async (sql, values = []) => prepared(sql).all(values),
+        closeAsync: async () => void (dir && file.close()),
+        async withTransactionAsync(task) {
+          await execAsync("BEGIN");
+          try {
+            await task();
+            await execAsync("COMMIT");
+          } catch (error) {
+            file.exec("ROLLBACK");
+            throw error;
+          }
+        },
+      };
+    },
+  };
+}
