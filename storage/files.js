@@ -12,7 +12,8 @@ const numberInUse = async (vault) => Number((await vault.get(FILE_NUMBER)) ?? 1)
 
 /** Tells a file that will never open from one that is locked, or on a full disk, just now. */
 export const isDamage = (error) =>
-  error instanceof SyntaxError || /not a database|malformed|corrupt|no such (table|column)/i.test(error.message);
+  error instanceof SyntaxError ||
+  /not a database|malformed|corrupt|no such (table|column)|table \w+ already exists/i.test(error.message);
 
 /** `sqlite` has expo-sqlite's openDatabaseAsync and deleteDatabaseAsync. */
 export async function openStore({ sqlite, vault }) {

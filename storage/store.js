@@ -89,7 +89,8 @@ export function createStore(db) {
 
     async wipe() {
       await db.withTransactionAsync(() => db.execAsync("DELETE FROM outbox; DELETE FROM records; DELETE FROM state"));
-      await db.execAsync("VACUUM");
+      // The rows are gone, and overwritten. Compacting needs free space, and must not fail a wipe that has happened.
+      await db.execAsync("VACUUM").catch(() => {});
     },
   };
 }

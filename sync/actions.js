@@ -1,7 +1,7 @@
 import { clockRefusal } from "../utils/rules/clocks.js";
 import { completionsOn } from "../utils/rules/completions.js";
 import { pauseCovering } from "../utils/rules/pauses.js";
-import { dateIn } from "../utils/zones.js";
+import { dateIn, isZone } from "../utils/zones.js";
 
 /**
  * What a member can do. Each action reads the clock and the zone when its turn comes, never from the screen, and
@@ -22,7 +22,8 @@ export function createActions({ state, replica, inTurn, clock, newId, emit }) {
   async function noticeZone(at) {
     const { ledger, kept, contact } = state.getState();
     const timezone = clock.zone();
-    if (timezone === kept.seenZone || clockRefusal(todayAt(at), { notBefore: contact.serverTime })) return;
+    if (timezone === kept.seenZone || !isZone(timezone)) return;
+    if (clockRefusal(todayAt(at), { notBefore: contact.serverTime })) return;
     if (timezone === ledger.profile.settings.timezone) await replica.keep({ seenZone: timezone });
     else await commit({ type: "zone", timezone }, at, dateIn(at, timezone), { seenZone: timezone });
   }

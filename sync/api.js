@@ -1,3 +1,5 @@
+import { REFUSALS } from "../constants/refusals.js";
+
 const TIMEOUT_MS = 20_000;
 
 const UNREACHABLE = {
@@ -20,6 +22,9 @@ export const failure = (problem) => ({ ok: false, problem });
 
 export const unexpectedReply = () => failure(UNEXPECTED);
 
+/** The server did its part, and the device could not write the result. */
+export const notSaved = () => failure({ code: "not_saved", message: REFUSALS.not_saved, temporary: true });
+
 function parse(text) {
   try {
     return JSON.parse(text);
@@ -29,12 +34,14 @@ function parse(text) {
 }
 
 function interpret(response, body) {
-  if (response.status >= 500) return failure(SERVER_TROUBLE);
   // Every reply of ours carries the server's time, which a login page or a proxy's error does not.
-  if (!Number.isFinite(body?.serverTime)) return unexpectedReply();
-  if (response.ok) return { ok: true, body };
+  const ours = Number.isFinite(body?.serverTime);
+  if (response.ok) return ours ? { ok: true, body } : unexpectedReply();
+  const busy = response.status === 429;
   const retryAfterMs = Number(response.headers.get("retry-after")) * 1000 || 0;
-  return failure({ ...body.error, temporary: response.status === 429, retryAfterMs });
+  if (ours && body.error?.code && response.status < 500)
+    return failure({ ...body.error, temporary: busy, retryAfterMs });
+  return failure({ ...(busy || response.status >= 500 ? SERVER_TROUBLE : UNEXPECTED), retryAfterMs });
 }
 
 /**

@@ -1,8 +1,5 @@
 import { SYNC_BATCH_CHANGES } from "../constants/limits.js";
-import { REFUSALS } from "../constants/refusals.js";
-import { failure, unexpectedReply } from "./api.js";
-
-const NOT_SAVED = { code: "not_saved", message: REFUSALS.not_saved, temporary: true };
+import { notSaved, unexpectedReply } from "./api.js";
 
 /** A reply removes changes from the outbox, so it must answer exactly the ones that were sent. */
 const answersBatch = (reply, changes) =>
@@ -25,7 +22,7 @@ export function createEngine({ state, replica, inTurn, call, refresh, emit }) {
       const rollbacks = await inTurn(() => (state.getState().session === session ? replica.absorb(result.body) : []));
       for (const rollback of rollbacks) emit("rollback", rollback);
     } catch {
-      return failure(NOT_SAVED);
+      return notSaved();
     }
     await refresh();
     return result;

@@ -2,12 +2,17 @@ import { REPAIR_WINDOW_DAYS } from "../constants/streak.js";
 import { earlierOf, shiftDate, utcDate } from "../utils/dates.js";
 import { applyChanges } from "../utils/rules/changes.js";
 import { oldestOpenDate } from "../utils/rules/clocks.js";
+import { oldestFirst } from "../utils/rules/completions.js";
 import { LEDGER_TABLES, copyLedger, emptyTables, lastWrites, putRow } from "../utils/rules/draft.js";
 import { isWellFormed } from "../utils/rules/shapes.js";
 
 const NO_CONTACT = { cursor: 0, contentVersion: 0, epoch: null, serverTime: 0, syncedAt: null, crashDsn: null };
 
-const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+const NOTHING_SAVED = { state: {}, outbox: [] };
+
+const recentFrom = (instant) => shiftDate(utcDate(instant), -REPAIR_WINDOW_DAYS - 1);
+
+const byId = (rows = []) => new Map(rows.map((row) => [row.id, row]));
 
 /** `rows` after the writes to `table`, or the same Map when there are none, so that screens need not draw again. */
 function afterWrites(rows, table, writes) {
@@ -45,16 +50,21 @@ export function createReplica({ store, clock, state }) {
     show();
   }
 
-  async function load() {
-    since = shiftDate(utcDate(clock.now()), -REPAIR_WINDOW_DAYS - 1);
-    const saved = await store.load(since);
+  /** Replaces memory with what the store holds. */
+  function take(saved) {
     const { member, contact = NO_CONTACT, ...kept } = saved.state;
     outbox = saved.outbox;
     confirmed = member
       ? { ...member, ...Object.fromEntries(LEDGER_TABLES.map((table) => [table, byId(saved[table])])) }
       : null;
     show({ contact, kept, acts: byId(saved.acts), quotes: byId(saved.quotes), rollbacks: byId(saved.rollbacks) });
+  }
+
+  async function load() {
+    since = recentFrom(clock.now());
+    take(await store.load(since));
     if (!confirmed) return;
+    const { contact } = state.getState();
     const undos = outbox.map(({ change }) => change).filter((change) => isWellFormed(change) && change.type === "undo");
     await reachBackTo(undos.map((undo) => undo.madeOn).reduce(earlierOf, oldestOpenDate(contact.serverTime)));
   }
@@ -110,6 +120,8 @@ export function createReplica({ store, clock, state }) {
         state.setState({ contact });
         return [];
       }
+      // Until its first reply, a device has had only its own clock to say which dates are recent.
+      if (reply.restart) since = earlierOf(since, recentFrom(serverTime));
       outbox = outbox.slice(answered.length);
       confirmed = copyLedger({ ...base, ...member });
       for (const write of writes) {
@@ -136,12 +148,12 @@ export function createReplica({ store, clock, state }) {
       const shown = state.getState().ledger?.completions ?? [];
       return [...new Map([...byId(stored), ...shown]).values()]
         .filter(({ date }) => first <= date && date <= last)
-        .sort((a, b) => a.at - b.at);
+        .sort(oldestFirst);
     },
 
     async wipe() {
       await store.wipe();
-      await load();
+      take(NOTHING_SAVED);
     },
   };
 }

@@ -1,6 +1,5 @@
-import { REFUSALS } from "../constants/refusals.js";
 import { countOf } from "../utils/wording.js";
-import { failure } from "./api.js";
+import { failure, notSaved } from "./api.js";
 
 const SESSION_KEY = "session";
 
@@ -52,24 +51,21 @@ export function createSession({ state, replica, inTurn, request, vault }) {
     async enter(path, body) {
       const result = await request("POST", path, { body });
       if (!result.ok) return result;
-      const taken = await inTurn(() => adopt(result.body)).catch(() =>
-        failure({ code: "not_saved", message: REFUSALS.not_saved }),
-      );
+      const taken = await inTurn(() => adopt(result.body)).catch(notSaved);
       if (!taken.ok) await request("DELETE", "/session", { token: result.body.token });
       return taken;
     },
 
     /** Clears the device at once, and tells the server if it can be reached. */
     async leave() {
-      const { token } = state.getState().session;
+      const token = state.getState().session?.token;
       await clearDevice();
       return { told: request("DELETE", "/session", { token }) };
     },
 
     async deleteAccount(confirmation) {
       const result = await call("POST", "/account/deletion", { confirmation });
-      if (result.ok) await clearDevice("deleted");
-      return result;
+      return result.ok ? clearDevice("deleted").then(() => result, notSaved) : result;
     },
   };
 }

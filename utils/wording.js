@@ -1,4 +1,5 @@
 import { REFUSALS } from "../constants/refusals.js";
+import { isWellFormed } from "./rules/shapes.js";
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 
@@ -20,10 +21,10 @@ const CHANGE_NAMES = {
   read: () => "Notifications marked read",
 };
 
-export const changeName = (change) => CHANGE_NAMES[change.type](change);
+export const changeName = (change) => (isWellFormed(change) ? CHANGE_NAMES[change.type](change) : "A change");
 
 /** The toast, the notification and the Sync screen all say this about a change that the server refused. */
 export const rollbackWords = (change, code) => ({
-  title: `${code === "malformed" ? "A change" : changeName(change)} was rolled back`,
+  title: `${changeName(change)} was rolled back`,
   body: REFUSALS[code] ?? "The server didn't accept it.",
 });

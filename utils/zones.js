@@ -36,7 +36,7 @@ export const dateIn = (instant, zone) => utcDate(wallClock(instant, zone));
 /** The HH:MM that a clock in `zone` reads. */
 export const timeIn = (instant, zone) => new Date(wallClock(instant, zone)).toISOString().slice(11, 16);
 
-/** The first instant at which a clock in `zone` reads `time` on `date`, or has jumped past it. */
+/** The first instant at which a clock in `zone` reads `time` on `date`. A skipped time moves on with the clocks. */
 export function instantOf(date, time, zone) {
   const reading = dayNumber(date) * DAY_MS + minutesOf(time) * MINUTE_MS;
   const [before, after] = [reading - DAY_MS, reading + DAY_MS].map((near) => reading - (wallClock(near, zone) - near));

@@ -5,8 +5,11 @@ import { DONE } from "./marks.js";
 import { cutPause } from "./pauses.js";
 import { refundRepair } from "./tokens.js";
 
+/** The id settles a tie, so that every device lists the same order. */
+export const oldestFirst = (a, b) => a.at - b.at || (a.id < b.id ? -1 : 1);
+
 export const completionsOn = ({ completions }, date) =>
-  [...completions.values()].filter((completion) => completion.date === date).sort((a, b) => a.at - b.at);
+  [...completions.values()].filter((completion) => completion.date === date).sort(oldestFirst);
 
 export const logRefusal = (_ledger, { note }) => (note && noteProblem(note) ? "note_too_long" : null);
 
