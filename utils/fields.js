@@ -27,11 +27,15 @@ const tidy = (text) =>
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, "")
     .trim();
 
-export const cleanEmail = (text) => tidy(text).toLowerCase();
+/** Phone keyboards curl the apostrophe of o'neil@example.com. */
+export const cleanEmail = (text) =>
+  tidy(text)
+    .toLowerCase()
+    .replace(/\u2019/g, "'");
 
 export function emailProblem(email) {
   if (email.length > EMAIL_MAX) return `An email address has up to ${EMAIL_MAX} characters.`;
-  const wellFormed = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email) && !/[\p{Cc}\p{Cs}]/u.test(email);
+  const wellFormed = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email) && !/[,;:<>()\p{Cc}\p{Cs}]/u.test(email);
   return wellFormed ? null : "Enter an email address, like name@example.com.";
 }
 
@@ -52,7 +56,10 @@ export function usernameProblem(username) {
   return fits ? null : `Use ${USERNAME_MIN} to ${USERNAME_MAX} characters.`;
 }
 
-export const cleanReferralCode = (text) => latinDigits(tidy(text)).replace(/[\s-]/g, "").toUpperCase();
+export const cleanReferralCode = (text) =>
+  latinDigits(tidy(text))
+    .replace(/[\s\u2010-\u2015-]/g, "")
+    .toUpperCase();
 
 export const referralCodeProblem = (code) =>
   code.length === REFERRAL_CODE_LENGTH && !/\W/.test(code)
@@ -70,7 +77,7 @@ export const confirmationProblem = (word) => (word === DELETE_WORD ? null : `Typ
 
 /** Reads 22:00, 22.00, 2200, 22, 22h30 or 10 pm as HH:MM. Anything else comes back as typed. */
 export function cleanTime(text) {
-  const match = /^(\d{1,2})(?:[:.h ]?(\d\d)|h)? ?(?:([ap])\.? ?m?\.?)?$/.exec(latinDigits(tidy(text)).toLowerCase());
+  const match = /^(\d{1,2})(?:[:.,h ]?(\d\d)|h)? ?(?:([ap])\.? ?m?\.?)?$/.exec(latinDigits(tidy(text)).toLowerCase());
   if (!match) return text;
   const [, hour, minute = "00", half] = match;
   if (half && (Number(hour) < 1 || Number(hour) > 12)) return text;
