@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { startSession } from "../../server/accounts/sessions.js";
 import { openClient } from "../../sync/client.js";
 import { currentStreak } from "../../utils/rules/streak.js";
 import { PASSWORD } from "./server.js";
@@ -38,6 +39,8 @@ export async function testDevice(
     get streak() {
       return currentStreak(device.state.ledger.years, device.state.today);
     },
+    /** Every completion that it shows, oldest first. */
+    completions: () => device.client.completionsBetween("0000-00-00", "9999-99-99"),
     signIn: (email) => device.client.signIn({ email, password: PASSWORD }),
 
     async restart(options) {
@@ -61,6 +64,15 @@ export async function testDevice(
     },
   };
   await device.restart();
+  return device;
+}
+
+/** A synced phone of a member. Its session is started directly, which saves hashing a password. */
+export async function memberDevice(server, { memberId }, options) {
+  const session = await startSession(server.db, memberId, server.clock.now());
+  const vault = memoryVault([["session", JSON.stringify(session)]]);
+  const device = await testDevice(server, { vault, ...options });
+  await device.client.sync();
   return device;
 }
 

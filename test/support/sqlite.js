@@ -5,7 +5,7 @@ import Sqlite from "better-sqlite3";
 /**
  * The part of expo-sqlite that the store uses, on better-sqlite3, so that the real SQL runs under Node.
  * Files are in `dir`, or in memory without one, where they outlive being closed as files would.
- * `beforeStatement(sql)` may throw, to stand for a full disk or a crash.
+ * Set `beforeStatement(sql)` to a function that throws, to stand for a full disk or a crash.
  */
 export function nodeSqlite({ dir, beforeStatement = () => {} } = {}) {
   const inMemory = new Map();
@@ -16,7 +16,8 @@ export function nodeSqlite({ dir, beforeStatement = () => {} } = {}) {
     return inMemory.get(name);
   }
 
-  return {
+  const sqlite = {
+    beforeStatement,
     /** For tests that look inside. */
     open,
 
@@ -28,20 +29,28 @@ export function nodeSqlite({ dir, beforeStatement = () => {} } = {}) {
     async openDatabaseAsync(name) {
       const file = open(name);
       const statements = new Map();
+      let closed = false;
+      function admit(sql) {
+        if (closed) throw new Error("Access to closed resource");
+        sqlite.beforeStatement(sql);
+      }
       function prepared(sql) {
-        beforeStatement(sql);
+        admit(sql);
         if (!statements.has(sql)) statements.set(sql, file.prepare(sql));
         return statements.get(sql);
       }
       async function execAsync(sql) {
-        beforeStatement(sql);
+        admit(sql);
         file.exec(sql);
       }
       return {
         execAsync,
         runAsync: async (sql, values = []) => prepared(sql).run(values),
         getAllAsync: async (sql, values = []) => prepared(sql).all(values),
-        closeAsync: async () => void (dir && file.close()),
+        async closeAsync() {
+          closed = true;
+          if (dir) file.close();
+        },
         async withTransactionAsync(task) {
           await execAsync("BEGIN");
           try {
@@ -55,4 +64,12 @@ export function nodeSqlite({ dir, beforeStatement = () => {} } = {}) {
       };
     },
   };
+  return sqlite;
 }
+
+/** A `beforeStatement` that throws `message` at each statement that matches `pattern`. */
+export const failingAt =
+  (pattern, message = "database or disk is full") =>
+  (sql) => {
+    if (pattern.test(sql)) throw new Error(message);
+  };

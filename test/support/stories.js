@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, isDate } from "../../utils/dates.js";
 import { completionsOn } from "../../utils/rules/completions.js";
 import { dayState } from "../../utils/rules/streak.js";
 import { isZone } from "../../utils/zones.js";
-import { losingReplies, testDevice } from "./device.js";
+import { losingReplies, memberDevice } from "./device.js";
 
 export class StoryError extends Error {}
 
@@ -19,6 +19,7 @@ const isInstant = (text) => typeof text === "string" && /(Z|[+-]\d\d:?\d\d)$/i.t
 const instant = (name, text) =>
   Date.parse(checked(name, text, isInstant, "a time with an offset, like 2027-01-01T08:00Z"));
 const date = (name, text) => checked(name, text, isDate, "a date, like 2027-01-01");
+const hours = (value) => checked("hours", value, Number.isFinite, "a number");
 const zone = (text) => checked("timezone", text, isZone, "a time zone, like Europe/Berlin");
 
 async function log({ client, state }) {
@@ -28,8 +29,8 @@ async function log({ client, state }) {
   return result.askAbout ? client.log({ actId, endsPauseId: result.askAbout.id }) : result;
 }
 
-async function undo({ client }) {
-  const latest = (await client.completionsBetween("0000-00-00", "9999-99-99")).at(-1);
+async function undo({ client, completions }) {
+  const latest = (await completions()).at(-1);
   return latest && client.undo(latest);
 }
 
@@ -71,7 +72,7 @@ const STEPS = {
   repair: ({ client }, step) => client.repair(date("date", step.date)),
   pause: ({ client }, step) => client.pause(date("start", step.start), date("end", step.end)),
   travel: (device, step) => void (device.zone = zone(step.timezone)),
-  clock: (device, step) => void (device.skewMs = checked("hours", step.hours, Number.isFinite, "a number") * HOUR_MS),
+  clock: (device, step) => void (device.skewMs = Math.round(hours(step.hours) * HOUR_MS)),
   offline: (device) => void (device.online = false),
   online: (device) => void (device.online = true),
   restart: (device) => device.restart(),
@@ -81,8 +82,11 @@ async function setUp(server, story) {
   server.clock.time = instant("joined", story.joined);
   const timezone = zone(story.timezone);
   const member = await server.join({ timezone, username: `m${randomBytes(8).toString("hex")}` });
-  const devices = { a: await testDevice(server, { zone: timezone }), b: await testDevice(server, { zone: timezone }) };
-  await Promise.all(Object.values(devices).map((device) => device.signIn(member.email)));
+  // Ids rise, so that of two acts made at one instant, `undo` takes the one from the later step.
+  let made = 0;
+  const newId = () => String((made += 1)).padStart(9, "0");
+  const newDevice = () => memberDevice(server, member, { zone: timezone, newId });
+  const devices = { a: await newDevice(), b: await newDevice() };
 
   // After months unused a session has expired, and the member signs in again as they would in the app.
   async function sync(device) {
