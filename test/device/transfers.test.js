@@ -1,0 +1,108 @@
+import assert from "node:assert/strict";
+import { copyFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { SYNC_BATCH_CHANGES, SYNC_PAGE_WRITES } from "../../constants/limits.js";
+import { sqlitePath } from "../../server/db/open.js";
+import { backUp } from "../../server/operator/copies.js";
+import { DAY_MS } from "../../utils/dates.js";
+import { scratchDir } from "../support/databases.js";
+import { memberDevice, testDevice } from "../support/device.js";
+import { householdServer, logAct, plantInOutbox, recordSyncs } from "../support/household.js";
+import { START, testServer } from "../support/server.js";
+
+const { server, household, passDays } = await householdServer();
+
+/** A phone that has been offline for `days`, with `perDay` acts on each. */
+async function backlog(days, perDay) {
+  const { member, phone } = await household();
+  const acts = Array.from({ length: days * perDay }, (_, n) => member.act({}, START + Math.floor(n / perDay) * DAY_MS));
+  plantInOutbox(phone, acts);
+  passDays(days);
+  await phone.restart();
+  return { member, phone, ids: acts.map(({ id }) => id) };
+}
+
+test("5,000 pending changes drain in bounded batches, in the order made", async () => {
+  const { phone, ids } = await backlog(125, 40);
+  const syncs = recordSyncs(phone);
+  await phone.client.sync();
+  const batches = syncs.map(({ request }) => request.changes.map(({ id }) => id));
+  assert.deepEqual(batches.flat(), ids);
+  assert.ok(batches.every((batch) => batch.length <= SYNC_BATCH_CHANGES));
+  assert.deepEqual([phone.state.pending, phone.streak, (await phone.completions()).length], [[], 125, 5000]);
+});
+
+test("a new device pages through a long history, and goes on where a cut connection left it", async () => {
+  const { member, phone } = await backlog(150, 30);
+  await phone.client.sync();
+
+  const tablet = await testDevice(server);
+  let requests = 0;
+  tablet.network = (send) => ((requests += 1) <= 2 ? send() : Promise.reject(new TypeError("Network request failed")));
+  await tablet.signIn(member.email);
+  assert.equal(tablet.streak, 150, "the streak comes with the first page");
+  assert.deepEqual([tablet.state.syncProblem.code, (await tablet.completions()).length < 4500], ["unreachable", true]);
+
+  await tablet.restart();
+  await logAct(tablet);
+  const syncs = recordSyncs(tablet);
+  await tablet.client.sync();
+  assert.deepEqual(
+    syncs.map(({ reply }) => [reply.more, reply.writes.length <= SYNC_PAGE_WRITES]),
+    [
+      [true, true],
+      [false, true],
+    ],
+  );
+  await phone.client.sync();
+  assert.equal((await tablet.completions()).length, 4501);
+  assert.deepEqual(await tablet.completions(), await phone.completions());
+});
+
+test("a sync sends and returns only what changed", async () => {
+  const { member, phone } = await household();
+  await member.push(member.act({}, START));
+  passDays(170);
+  for (const days of [100, 100]) await phone.client.sync().then(() => passDays(days));
+  const syncs = recordSyncs(phone);
+
+  const { change } = await logAct(phone);
+  await phone.client.sync();
+  const { ledger } = phone.state;
+  await phone.client.sync();
+  const [busy, quiet] = syncs;
+  const idsOf = (rows) => rows.map(({ id, key }) => id ?? key);
+  assert.deepEqual([idsOf(busy.request.changes), idsOf(busy.reply.writes)], [[change.id], [change.id]]);
+  assert.deepEqual(Object.keys(busy.reply.years), ["2028"]);
+  assert.deepEqual([quiet.request.changes, quiet.reply.writes, quiet.reply.profile], [[], [], undefined]);
+  assert.equal(phone.state.ledger, ledger, "the screens have nothing to draw again");
+});
+
+test("after the server is restored from a backup, a device takes its state and loses no pending change", async (t) => {
+  const [dataDir, restoredDir] = [scratchDir(), scratchDir()];
+  const original = await testServer({ env: { DATA_DIR: dataDir } });
+  t.after(() => original.close());
+  const member = await original.join();
+  const phone = await memberDevice(original, member);
+  const logAndSync = (note, actId) => logAct(phone, { note, actId }).then(phone.client.sync);
+
+  await logAndSync("in the backup", "work-001");
+  await backUp(original, join(dataDir, "backup"));
+  await logAndSync("after the backup", "work-002");
+  await logAct(phone, { note: "pending" });
+
+  copyFileSync(join(dataDir, "backup"), sqlitePath({ dataDir: restoredDir }));
+  const restored = await testServer({ env: { DATA_DIR: restoredDir } });
+  t.after(() => restored.close());
+  // Other writes carry the member's version past the phone's cursor, so only the epoch can tell.
+  const elsewhere = restored.asMember(member);
+  await elsewhere.push(...["one", "two", "three"].map((note) => elsewhere.act({ note })));
+
+  phone.network = (_send, request) => restored.fetch("/api/sync", request);
+  await phone.client.sync();
+  await phone.restart();
+  const notes = (await phone.completions()).map(({ note }) => note);
+  assert.deepEqual(notes.sort(), ["in the backup", "one", "pending", "three", "two"]);
+  assert.deepEqual(phone.state.pending, []);
+});
