@@ -54,10 +54,10 @@ function compare(ledger, member, today) {
 test("the rules agree with a naive model on every refusal, day, streak and token", () => {
   const seen = new Set();
   const moves = fc.array(move, { maxLength: 40, size: "max" });
-  const agree = fc.property(zone, between(0, 500), moves, (timezone, joinDay, moves) => {
+  const agree = fc.property(zone, between(0, 500), between(1, 5), moves, (timezone, joinDay, tokens, moves) => {
     const joinedAt = Date.parse("2027-01-01T11:30Z") + joinDay * DAY_MS;
-    const member = naiveMember(joinedAt, timezone);
-    let ledger = ledgerOf(newMember({ timezone, now: joinedAt }));
+    const member = { ...naiveMember(joinedAt, timezone), tokens };
+    let ledger = ledgerOf({ ...newMember({ timezone, now: joinedAt }), tokens });
     let [now, made] = [joinedAt, 0];
 
     for (const { waitHours, madeHours, action } of moves) {
