@@ -2,3 +2,4 @@ export const APP_NAME = "Kindling";
 export const BUNDLE_ID = "app.kindling.tracker";
 export const DEFAULT_PORT = 4280;
 export const DELETE_WORD = "DELETE";
+export const EXPORT_FILE_NAME = "kindling-data.json";

@@ -1,0 +1,1 @@
+export { Streak as default } from "../../../components/streak/Streak";

@@ -1,0 +1,1 @@
+export { ActDetail as default } from "../../../components/acts/ActDetail";

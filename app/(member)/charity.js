@@ -1,0 +1,1 @@
+export { Charity as default } from "../../components/community/Charity";

@@ -1,0 +1,1 @@
+export { PausePicker as default } from "../../components/streak/PausePicker";

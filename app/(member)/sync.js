@@ -1,0 +1,1 @@
+export { SyncDetails as default } from "../../components/home/SyncDetails";

@@ -1,0 +1,35 @@
+import { CRASH_REPORTS, INVENTORY } from "../../constants/inventory";
+import { Card, Column, Notice, Page, Words } from "../ui";
+
+const QUESTIONS = { what: "What is kept", why: "Why", who: "Who sees it", howLong: "For how long" };
+
+const PROMISE =
+  "There are no trackers, analytics or ad networks in this app. The server keeps no IP address and nothing about " +
+  "your phone. You can download or delete everything below, in Settings.";
+
+export function Privacy() {
+  return (
+    <Page back eyebrow="Privacy" title="Your personal data is never sold">
+      <Notice icon="shield" text={PROMISE} />
+      {[...INVENTORY, CRASH_REPORTS].map((group) => (
+        <Card key={group.title}>
+          <Words kind="heading" level={2}>
+            {group.title}
+          </Words>
+          {Object.entries(QUESTIONS).map(([part, question]) => (
+            <Column key={part} gap="none">
+              <Words kind="eyebrow" tone="muted">
+                {question}
+              </Words>
+              <Words>{group[part]}</Words>
+            </Column>
+          ))}
+        </Card>
+      ))}
+      <Words kind="small" tone="muted">
+        This device keeps a copy of your data so that it works offline, and clears it when you sign out. The people who
+        run your server can read its database, and their backups hold your data until they are removed.
+      </Words>
+    </Page>
+  );
+}

@@ -1,0 +1,86 @@
+import { FREQUENCIES } from "../../constants/reminders";
+import { ACCENT_NAMES, CATEGORIES, THEME_MODES } from "../../constants/settings";
+import { useSettings } from "../../context/client";
+import { toast } from "../../context/messages";
+import { themedStyles, useTheme } from "../../context/theme";
+import { useChanges } from "../../hooks/useChanges";
+import { RADIUS, TARGET, paletteFor } from "../../src/design";
+import { View } from "react-native";
+import { Chips, ChoiceRow, Icon, Line, Rows, Tap } from "../ui";
+
+export function CategoryChoice({ value, onChange }) {
+  function toggle(category) {
+    const next = Object.keys(CATEGORIES).filter((other) => value.includes(other) !== (other === category));
+    if (next.length > 0) onChange(next);
+    else toast("Keep at least one category.");
+  }
+  return (
+    <Chips
+      several
+      label="Categories"
+      options={CATEGORIES}
+      isOn={(category) => value.includes(category)}
+      onPress={toggle}
+    />
+  );
+}
+
+export function FrequencyChoice({ value, onChange }) {
+  return (
+    <Rows role="radiogroup" aria-label="How often">
+      {Object.entries(FREQUENCIES).map(([frequency, { label, when }]) => (
+        <ChoiceRow
+          key={frequency}
+          role="radio"
+          title={label}
+          detail={when}
+          checked={frequency === value}
+          onPress={() => onChange(frequency)}
+        />
+      ))}
+    </Rows>
+  );
+}
+
+export function ThemeChoice() {
+  const { changeSettings } = useChanges();
+  const { theme } = useSettings();
+  return (
+    <Chips
+      label="Theme"
+      options={THEME_MODES}
+      isOn={(mode) => mode === theme}
+      onPress={(mode) => changeSettings({ theme: mode })}
+    />
+  );
+}
+
+export function AccentChoice() {
+  const styles = useStyles();
+  const { changeSettings } = useChanges();
+  const { scheme } = useTheme();
+  const { accent: chosen, highContrast } = useSettings();
+  return (
+    <Line wrap gap="none" role="radiogroup" aria-label="Accent color">
+      {ACCENT_NAMES.map((name, accent) => (
+        <Tap
+          key={name}
+          role="radio"
+          aria-label={`Accent ${accent + 1}, ${name}`}
+          aria-checked={accent === chosen}
+          onPress={() => changeSettings({ accent })}
+          style={styles.place}
+        >
+          <View style={[styles.swatch, { backgroundColor: paletteFor({ scheme, accent, highContrast }).accent }]}>
+            {accent === chosen && <Icon name="check" tone="onFill" bold />}
+          </View>
+        </Tap>
+      ))}
+    </Line>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  place: { width: "20%", height: TARGET + 6, alignItems: "center", justifyContent: "center" },
+  swatch: { width: 38, height: 38, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.round },
+}));

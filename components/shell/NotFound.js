@@ -1,0 +1,15 @@
+import { router } from "expo-router";
+import { Blank, Page } from "../ui";
+
+export function NotFound() {
+  return (
+    <Page back title="Not found">
+      <Blank
+        icon="search"
+        title="There's nothing here"
+        text="The link may be old, or mistyped."
+        action={{ label: "Go to Home", onPress: () => router.dismissTo("/") }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import { View, useWindowDimensions } from "react-native";
+import { useToday } from "../../context/client";
+import { themedStyles } from "../../context/theme";
+import { weekStartsOn } from "../../platform/device";
+import { NARROW_WIDTH, SPACE } from "../../src/design";
+import { longDate, monthTitle, weekdayName, weeksOf } from "../../utils/calendar";
+import { monthOf } from "../../utils/dates";
+import { Card, Line, RoundButton, Tap, Words } from "../ui";
+import { DayCell } from "./DayMarks";
+
+/** `describe(date)` gives `{ state, words, disabled }`. Pages before `firstMonth` are out of reach. */
+export function MonthGrid({ month, firstMonth, turn, describe, onPress, children }) {
+  const styles = useStyles();
+  const today = useToday();
+  const narrow = useWindowDimensions().width < NARROW_WIDTH;
+  const weeks = weeksOf(month, weekStartsOn());
+
+  function drawDay(date, column) {
+    if (monthOf(date) !== month) return <View key={column} style={styles.column} />;
+    const { state, words, disabled } = describe(date);
+    return (
+      <Tap
+        key={column}
+        testID={`day-${date}`}
+        aria-label={`${longDate(date)}${date === today ? ", today" : ""}: ${words}`}
+        disabled={disabled}
+        onPress={() => onPress(date)}
+        style={styles.column}
+      >
+        <DayCell date={date} state={state} ringed={date === today} />
+      </Tap>
+    );
+  }
+
+  return (
+    <Card padded={false} style={[styles.card, narrow && styles.edgeToEdge]}>
+      <Line style={styles.inset}>
+        <RoundButton icon="back" label="Previous month" disabled={month <= firstMonth} onPress={() => turn(-1)} />
+        <Words kind="heading" level={2} centered aria-live="polite" style={styles.column}>
+          {monthTitle(month)}
+        </Words>
+        <RoundButton icon="forward" label="Next month" onPress={() => turn(1)} />
+      </Line>
+      <Line gap="none" aria-hidden>
+        {weeks[0].map((date) => (
+          <Words key={weekdayName(date)} kind="eyebrow" tone="muted" centered testID="weekday" style={styles.column}>
+            {weekdayName(date)[0]}
+          </Words>
+        ))}
+      </Line>
+      <View>
+        {weeks.map((week, row) => (
+          <Line key={row} gap="none">
+            {week.map(drawDay)}
+          </Line>
+        ))}
+      </View>
+      {children && <View style={styles.inset}>{children}</View>}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  card: { padding: SPACE.sm, gap: SPACE.xs },
+  edgeToEdge: {
+    marginHorizontal: -SPACE.gutter,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
+  inset: { padding: SPACE.xs },
+  column: { flex: 1 },
+}));

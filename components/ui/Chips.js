@@ -1,0 +1,47 @@
+import { themedStyles } from "../../context/theme";
+import { RADIUS, SPACE } from "../../src/design";
+import { Icon } from "./Icon";
+import { Line } from "./layout";
+import { Tap } from "./Tap";
+import { Words } from "./Words";
+
+/** `options` maps each value to its name. With `several`, any number can be on and each shows a tick. */
+export function Chips({ label, options, isOn, onPress, several = false }) {
+  const styles = useStyles();
+  return (
+    <Line gap="xs" wrap role={several ? "group" : "radiogroup"} aria-label={label}>
+      {Object.entries(options).map(([value, name]) => (
+        <Tap
+          key={value}
+          role={several ? "checkbox" : "radio"}
+          aria-checked={isOn(value)}
+          onPress={() => onPress(value)}
+          style={[styles.chip, several && styles.half, isOn(value) && (several ? styles.ticked : styles.on)]}
+        >
+          {several && isOn(value) && <Icon name="check" size={14} tone="accent" bold />}
+          <Words kind="label" tone={isOn(value) && !several ? "onFill" : "text"}>
+            {name}
+          </Words>
+        </Tap>
+      ))}
+    </Line>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  chip: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: SPACE.sm + 2,
+    borderRadius: RADIUS.tile,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  half: { minWidth: "45%" },
+  on: { borderColor: colors.accent, backgroundColor: colors.accent },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.tint },
+}));

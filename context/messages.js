@@ -1,0 +1,26 @@
+// What the app is saying over the top of the screen: one toast and one question at a time.
+
+import { createStore as createState } from "zustand/vanilla";
+
+export const messages = createState(() => ({ toast: null, question: null }));
+
+/** `action` is `{ label, onPress }`. */
+export const toast = (text, action) => messages.setState({ toast: { text, action } });
+
+export const hideToast = () => messages.setState({ toast: null });
+
+/** Asks `{ title, body, yes, no, danger }`, and resolves to whether the member agreed. */
+export const ask = (question) =>
+  new Promise((resolve) => {
+    messages.getState().question?.answer(false);
+    function answer(agreed) {
+      messages.setState({ question: null });
+      resolve(agreed);
+    }
+    messages.setState({ question: { ...question, answer } });
+  });
+
+export function clearMessages() {
+  messages.getState().question?.answer(false);
+  hideToast();
+}

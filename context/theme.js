@@ -1,0 +1,72 @@
+import { createContext, useContext, useEffect, useMemo, useState } from "react";
+import { AccessibilityInfo, StyleSheet, useColorScheme } from "react-native";
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme, configureFonts } from "react-native-paper";
+import { DEFAULT_SETTINGS, LARGE_FONT_SCALE } from "../constants/settings";
+import { FONT_FAMILIES } from "../platform/fonts";
+import { paletteFor, typeScale } from "../src/design";
+
+const ThemeContext = createContext(null);
+
+export const useTheme = () => useContext(ThemeContext);
+
+/** Returns a hook for styles that depend on the theme. They are made once for each theme. */
+export function themedStyles(make) {
+  const made = new WeakMap();
+  const stylesFor = (theme) => made.get(theme) ?? made.set(theme, StyleSheet.create(make(theme))).get(theme);
+  return function useStyles() {
+    return stylesFor(useTheme());
+  };
+}
+
+function paperThemeOf({ dark, colors, calm }) {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    animation: { scale: calm ? 0 : 1 },
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular } }),
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      onPrimary: colors.onFill,
+      background: colors.card,
+      surface: colors.card,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.onFill,
+      outline: colors.outline,
+      error: colors.danger,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+function useWantsLessMotion() {
+  const [calm, setCalm] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setCalm);
+    const subscription = AccessibilityInfo.addEventListener("reduceMotionChanged", setCalm);
+    return () => subscription?.remove();
+  }, []);
+  return calm;
+}
+
+export function ThemeProvider({ settings = DEFAULT_SETTINGS, children }) {
+  const { theme: mode, accent, highContrast, largeFont } = settings;
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = mode === "system" ? systemScheme : mode;
+  const calm = useWantsLessMotion();
+
+  const theme = useMemo(() => {
+    const scale = largeFont ? LARGE_FONT_SCALE : 1;
+    const colors = paletteFor({ scheme, accent, highContrast });
+    return { scheme, dark: scheme === "dark", colors, scale, text: typeScale(scale, FONT_FAMILIES), calm };
+  }, [scheme, accent, highContrast, largeFont, calm]);
+  const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperTheme theme={paperTheme}>{children}</PaperTheme>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,2 @@
+import "./platform/launch";
+import "expo-router/entry";

@@ -1,0 +1,78 @@
+import { createStore as createState } from "zustand/vanilla";
+import { dueReminders, planReminders } from "../utils/reminders.js";
+import { oneAtATime } from "../utils/serial.js";
+import { dateIn, timeIn } from "../utils/zones.js";
+
+const DUE_KEPT = 14;
+
+/** Makes the system hold exactly `plan`. Cancelling comes first, since iOS drops whatever is over its limit. */
+async function holdExactly(scheduler, plan) {
+  const held = new Set(await scheduler.pendingIds());
+  const wanted = new Set(plan.map(({ id }) => id));
+  for (const id of held) if (!wanted.has(id)) await scheduler.cancel(id);
+  const missing = plan.filter(({ id }) => !held.has(id));
+  if (missing.length > 0) await scheduler.schedule(missing);
+}
+
+async function noteDue(client, moment) {
+  const { ledger, kept } = client.state.getState();
+  if (!ledger) return;
+  const known = kept.dueReminders ?? [];
+  const fresh = dueReminders(ledger, moment).filter(({ id }) => !known.some((old) => old.id === id));
+  if (fresh.length > 0) await client.keep({ dueReminders: [...known, ...fresh].slice(-DUE_KEPT) });
+}
+
+/**
+ * Keeps the system's pending notifications in step with the member's data, from `start()` until the function that it returns is called.
+ * Signed out, it holds none. `state` has `permission`, and `failed` while the system refuses to schedule.
+ */
+export function keepReminders(client, scheduler) {
+  const state = createState(() => ({ permission: null, failed: false }));
+  const inTurn = oneAtATime();
+  let reconciledFor;
+
+  async function run(force) {
+    const { ledger } = client.state.getState();
+    const moment = { now: client.clock.now(), zone: client.clock.zone() };
+    // Reminders fall on the hour, so within one hour the same data gives the same plan.
+    const hour = dateIn(moment.now, moment.zone) + timeIn(moment.now, moment.zone).slice(0, 2);
+    const inputs = JSON.stringify([hour, moment.zone, ledger?.profile.settings, ledger?.years]);
+    if (inputs === reconciledFor && !force) return;
+    reconciledFor = inputs;
+    try {
+      const permission = await scheduler.permission();
+      await holdExactly(scheduler, ledger && permission === "granted" ? planReminders(ledger, moment) : []);
+      state.setState({ permission, failed: false });
+      await noteDue(client, moment);
+    } catch {
+      state.setState({ failed: true });
+    }
+  }
+
+  const reconcile = () => inTurn(() => run(true));
+
+  function start() {
+    // On a timer, so that the screen answers a tap before any of this runs.
+    let timer;
+    const stops = [
+      client.state.subscribe(() => {
+        clearTimeout(timer);
+        timer = setTimeout(() => inTurn(() => run(false)), 0);
+      }),
+      client.on("synced", reconcile),
+      () => clearTimeout(timer),
+    ];
+    reconcile();
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return {
+    state,
+    start,
+    reconcile,
+    async askPermission() {
+      await scheduler.askPermission().catch(() => {});
+      await reconcile();
+    },
+  };
+}

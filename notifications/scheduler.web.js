@@ -1,0 +1,8 @@
+// A web page can't schedule a notification for a time when it is closed.
+export const scheduler = {
+  permission: async () => "unsupported",
+  askPermission: async () => "unsupported",
+  pendingIds: async () => [],
+  schedule: async () => {},
+  cancel: async () => {},
+};

@@ -1,0 +1,5 @@
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { boot } from "./boot";
+
+preventAutoHideAsync();
+boot();

@@ -1,0 +1,63 @@
+import { spawnSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import { existsSync, readFileSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { join, relative, sep } from "node:path";
+import { gzipSync } from "node:zlib";
+
+const SOURCES = [
+  ...["app", "assets", "components", "constants", "context", "hooks", "notifications", "platform", "public", "src"],
+  ...["storage", "sync", "utils", "app.config.js", "babel.config.cjs", "index.js", "metro.config.cjs"],
+  ...["package-lock.json", "scripts/web-build.js"],
+];
+
+export const EXPO = "node_modules/expo/bin/cli";
+
+/** Expo's tools would otherwise report usage to Expo, and ask its servers for versions. */
+export const QUIET_EXPO = { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" };
+
+function filesIn(path) {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .sort()
+    .flatMap((name) => filesIn(join(path, name)));
+}
+
+function fingerprint(sources) {
+  const hash = createHash("sha256");
+  for (const file of sources.flatMap(filesIn)) hash.update(file).update(readFileSync(file));
+  return hash.digest("hex").slice(0, 16);
+}
+
+function finish(dir, id) {
+  rmSync(join(dir, "metadata.json"));
+  const worker = join(dir, "service-worker.js");
+  // Sentry's code is fetched only once it may run.
+  const files = filesIn(dir)
+    .filter((file) => file !== worker && !/sentry-\w+\.js$/.test(file))
+    .map((file) => `/${relative(dir, file).replaceAll(sep, "/")}`);
+  writeFileSync(
+    worker,
+    readFileSync(worker, "utf8").replace(/^const BUILD = .*$/m, `const BUILD = ${JSON.stringify({ id, files })};`),
+  );
+  for (const file of filesIn(dir).filter((name) => /\.(js|wasm|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}
+
+/** Exports the web app to `dir`, unless what is there was built from the same sources. Progress goes to stderr. */
+export function buildWeb({ dir = "dist", env = {}, extraSources = [] } = {}) {
+  const id = fingerprint([...SOURCES, ...extraSources]);
+  const worker = join(dir, "service-worker.js");
+  if (existsSync(worker) && readFileSync(worker, "utf8").includes(id)) return;
+
+  console.error("Building the web app. This takes about a minute, and only when it has changed.");
+  const staging = join(".cache", `export-${process.pid}`);
+  const { status } = spawnSync(process.execPath, [EXPO, "export", "--platform", "web", "--output-dir", staging], {
+    stdio: ["ignore", 2, 2],
+    env: { ...process.env, ...QUIET_EXPO, EXPO_OVERRIDE_METRO_CONFIG: "", API_URL: undefined, ...env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+  finish(staging, id);
+  rmSync(dir, { recursive: true, force: true });
+  renameSync(staging, dir);
+}

@@ -1,0 +1,3 @@
+export * from "./measures.js";
+export * from "./palette.js";
+export * from "./type.js";

@@ -1,0 +1,38 @@
+import { SUGGESTIONS_PER_DAY } from "../constants/limits.js";
+import { dayNumber } from "./dates.js";
+
+const TURNS = 7;
+
+/** FNV-1a, with a last mix so that ids that differ in one digit land far apart. */
+function hash(text) {
+  let value = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) value = Math.imul(value ^ text.charCodeAt(index), 0x01000193);
+  value = Math.imul(value ^ (value >>> 15), 0x85ebca6b);
+  return (value ^ (value >>> 13)) >>> 0;
+}
+
+/**
+ * The day's acts for one member, from as many of their categories as possible.
+ * Each act has its turn on one day of the week, so none comes back the next day. Its rank depends on no other act, so
+ * devices agree, and a curator's edit to the rest of the library moves nothing.
+ */
+export function suggestActs(acts, { memberId, categories, today }) {
+  const day = dayNumber(today);
+  const ranked = [...acts.values()]
+    .filter((act) => act.active && categories.includes(act.category))
+    .map((act) => {
+      const wait = (hash(memberId + act.id) + day) % TURNS;
+      return { act, rank: wait * 2 ** 32 + hash(act.id + today + memberId) };
+    })
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ act }) => act);
+  const firsts = ranked.filter((act, index) => ranked.findIndex((other) => other.category === act.category) === index);
+  return [...new Set([...firsts, ...ranked])].slice(0, SUGGESTIONS_PER_DAY);
+}
+
+/** The quote scheduled for today, or else the next in rotation, so that no day lacks one, online or not. */
+export function quoteOfDay(quotes, today) {
+  const all = [...quotes.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const rotation = all.filter((quote) => !quote.showDate || quote.showDate < today);
+  return all.find((quote) => quote.showDate === today) ?? rotation[dayNumber(today) % rotation.length] ?? all[0];
+}
