@@ -27,9 +27,11 @@ const FEATURES = [
 
 /** The HTTP app, not yet listening. `app.routeTable` lists its API routes, and `app.services` is what they share. */
 export async function buildApp({ database, config, clock, log }) {
+  const onError = answerErrors({ clock, log });
   const app = Fastify({
     // Requests are not logged at all. Faults are, by answerErrors.
     logger: false,
+    frameworkErrors: onError,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: BODY_BYTES,
     requestTimeout: 60_000,
@@ -42,7 +44,7 @@ export async function buildApp({ database, config, clock, log }) {
   app.decorate("services", services);
   app.decorate("routeTable", []);
 
-  answerErrors(app, services);
+  app.setErrorHandler(onError);
   await servePages(app, services);
   await limitByAddress(app, services);
   associationFiles(app, services);

@@ -1,3 +1,4 @@
+import { isIP } from "node:net";
 import { resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 import { DEFAULT_PORT } from "../constants/app.js";
@@ -17,9 +18,32 @@ export const SETTINGS_HELP = {
   ANDROID_CERT_SHA256: "lets the Android app use passkeys; fingerprints, with commas",
 };
 
+const PROXY_RANGES = ["loopback", "linklocal", "uniquelocal"];
+
+function isProxy(text) {
+  const [, address, prefix = 1] = /^([^/%]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const bits = { 4: 32, 6: 128 }[isIP(address)];
+  return PROXY_RANGES.includes(text) || (prefix >= 1 && prefix <= bits);
+}
+
+const isFingerprint = (text) => /^[\da-f]{2}(:[\da-f]{2}){31}$/i.test(text);
+
+export const isPostgresUrl = (text) => ["postgres:", "postgresql:"].includes(URL.parse(text)?.protocol);
+
+const isWebUrl = (text) => ["https:", "http:"].includes(URL.parse(text)?.protocol);
+
 export function readConfig(env) {
   const text = (name) => env[name]?.trim() || undefined;
-  const list = (name) => text(name)?.split(/\s*,\s*/) ?? [];
+
+  function list(name, passes, expected) {
+    const items =
+      text(name)
+        ?.split(/[\s,]+/)
+        .filter(Boolean) ?? [];
+    const bad = items.find((item) => !passes(item));
+    if (bad === undefined) return items;
+    throw new SetupError(`${name} must list ${expected}, not "${bad}".`);
+  }
 
   function whole(name, fallback, least, most) {
     const value = Number(text(name) ?? fallback);
@@ -27,24 +51,25 @@ export function readConfig(env) {
     throw new SetupError(`${name} must be a whole number from ${least} to ${most}, not "${env[name]}".`);
   }
 
-  function address(name, schemes) {
+  function address(name, passes, scheme) {
     const value = text(name);
-    if (value === undefined || schemes.includes(URL.parse(value)?.protocol)) return value;
-    throw new SetupError(`${name} must be an address that starts with ${schemes[0]}//.`);
+    if (value === undefined || passes(value)) return value;
+    throw new SetupError(`${name} must be an address that starts with ${scheme}://.`);
   }
 
-  const publicUrl = address("PUBLIC_URL", ["https:", "http:"]);
+  const publicUrl = address("PUBLIC_URL", isWebUrl, "https");
+  const fingerprints = list("ANDROID_CERT_SHA256", isFingerprint, "fingerprints of 32 hex pairs joined by colons");
   return {
     port: whole("PORT", DEFAULT_PORT, 0, 65535),
     host: text("HOST") ?? "127.0.0.1",
     dataDir: resolve(text("DATA_DIR") ?? "kindness-data"),
-    databaseUrl: address("DATABASE_URL", ["postgres:", "postgresql:"]),
+    databaseUrl: address("DATABASE_URL", isPostgresUrl, "postgres"),
     publicUrl: publicUrl && new URL(publicUrl).origin,
-    trustedProxies: list("TRUST_PROXY"),
+    trustedProxies: list("TRUST_PROXY", isProxy, "IP addresses or ranges, like 10.0.0.0/8"),
     attemptsPerAddress: whole("AUTH_ATTEMPTS", ATTEMPTS_PER_ADDRESS, 1, 1_000_000),
-    sentryDsn: address("SENTRY_DSN", ["https:", "http:"]),
+    sentryDsn: address("SENTRY_DSN", isWebUrl, "https"),
     appleTeamId: text("APPLE_TEAM_ID"),
-    androidFingerprints: list("ANDROID_CERT_SHA256").map((fingerprint) => fingerprint.toUpperCase()),
+    androidFingerprints: fingerprints.map((fingerprint) => fingerprint.toUpperCase()),
     webDir: fileURLToPath(new URL("../dist", import.meta.url)),
   };
 }

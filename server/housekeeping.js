@@ -9,4 +9,5 @@ export async function keepHouse(services) {
   await db.deleteFrom("tickets").where("expiresAt", "<=", now).execute();
   await db.deleteFrom("sessions").where("usedAt", "<", sessionsExpireBefore(now)).execute();
   await lapseStreaks(services);
+  await services.finishScrub();
 }

@@ -19,9 +19,15 @@ function listenFailure(error, { host, port }) {
 export async function startServer(config, { clock = systemClock, log = console.error } = {}) {
   const database = await openDatabase(config);
   let app;
+  let closing = false;
   try {
     await seedContent(database.db);
     app = await buildApp({ database, config, clock, log });
+    // A connection kept alive after its last reply would hold the shutdown for the whole grace period.
+    app.addHook("onSend", (_request, reply, payload, done) => {
+      if (closing) reply.header("connection", "close");
+      done(null, payload);
+    });
     await app.listen({ host: config.host, port: config.port }).catch((error) => {
       throw listenFailure(error, config);
     });
@@ -40,6 +46,7 @@ export async function startServer(config, { clock = systemClock, log = console.e
     app,
     url: `http://${host.includes(":") ? `[${host}]` : host}:${app.server.address().port}`,
     async close() {
+      closing = true;
       clearInterval(timer);
       const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
       await Promise.all([app.close(), chores]);

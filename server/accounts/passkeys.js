@@ -35,8 +35,7 @@ export function passkeyRoutes(api, { db, clock, config, origin }) {
       ...options,
       expectedRPID: rpID(),
       expectedOrigin: [origin(), ...config.androidFingerprints.map(androidOrigin)],
-      expectedChallenge: async (secret) =>
-        (await redeemTicket(db, { secret, purpose, now: clock.now() }))?.memberId === memberId,
+      expectedChallenge: (secret) => redeemTicket(db, { secret, purpose, memberId, now: clock.now() }),
     }).catch(() => null);
     if (!result?.verified) throw notVerified();
     return result;
@@ -67,6 +66,8 @@ export function passkeyRoutes(api, { db, clock, config, origin }) {
     const { verifyRegistrationResponse } = await webauthn();
     const checks = { purpose: "addPasskey", memberId, response: body.credential };
     const { id, publicKey, counter } = (await verified(verifyRegistrationResponse, checks)).registrationInfo.credential;
+    // The library takes the id from the signed data, where the schema has not bounded it.
+    if (id !== body.credential.id) throw notVerified();
     const added = await db
       .insertInto("passkeys")
       .values({

@@ -8,10 +8,12 @@ import { Problem } from "../problem.js";
 import { createMember, findMember, lockMembers, stillThere, updateMember } from "./members.js";
 import { hashPassword, passwordMatches } from "./secrets.js";
 import { endSessions, sessionsExpireBefore, startSession } from "./sessions.js";
-import { redeemTicket, voidTickets } from "./tickets.js";
+import { redeemTicket, ticketOwner, voidTickets } from "./tickets.js";
 
 const wrongCredentials = () =>
   new Problem(401, "wrong_credentials", "That email and password don't match.", "password");
+
+const wrongPassword = () => new Problem(403, "wrong_password", "That isn't your current password.", "password");
 
 async function replacePassword(trx, memberId, passwordHash, exceptHash) {
   await updateMember(trx, memberId, { passwordHash });
@@ -24,6 +26,14 @@ export function accountRoutes(api, services) {
 
   const checkPassword = (email, member, password) =>
     limitByAccount(services, email, () => passwordMatches(member?.passwordHash, password));
+
+  /** Runs `work` with the member locked, unless their password has changed since `member` was read and checked. */
+  const whilePasswordHolds = (member, refusal, work) =>
+    db.transaction().execute(async (trx) => {
+      const locked = (await lockMembers(services, trx, [member.id])).get(member.id);
+      if (locked?.passwordHash !== member.passwordHash) throw refusal();
+      return work(trx);
+    });
 
   api.post(
     "/account",
@@ -57,12 +67,7 @@ export function accountRoutes(api, services) {
     const { email, password } = readForm(FORMS.signIn, request.body);
     const member = await findMember(db, "email", email);
     if (!(await checkPassword(email, member, password))) throw wrongCredentials();
-    return db.transaction().execute(async (trx) => {
-      // A password changed during the check must not let one more session in.
-      const locked = (await lockMembers(services, trx, [member.id])).get(member.id);
-      if (locked?.passwordHash !== member.passwordHash) throw wrongCredentials();
-      return startSession(trx, member.id, clock.now());
-    });
+    return whilePasswordHolds(member, wrongCredentials, (trx) => startSession(trx, member.id, clock.now()));
   });
 
   api.delete("/session", async ({ session }) => {
@@ -79,11 +84,9 @@ export function accountRoutes(api, services) {
     const { memberId, tokenHash } = request.session;
     const { password, newPassword } = readForm(FORMS.changePassword, request.body);
     const member = stillThere(await findMember(db, "id", memberId));
-    if (!(await checkPassword(member.email, member, password))) {
-      throw new Problem(403, "wrong_password", "That isn't your current password.", "password");
-    }
+    if (!(await checkPassword(member.email, member, password))) throw wrongPassword();
     const passwordHash = await hashPassword(newPassword);
-    await db.transaction().execute((trx) => replacePassword(trx, memberId, passwordHash, tokenHash));
+    await whilePasswordHolds(member, wrongPassword, (trx) => replacePassword(trx, memberId, passwordHash, tokenHash));
     return {};
   });
 
@@ -92,10 +95,14 @@ export function accountRoutes(api, services) {
     const passwordHash = await hashPassword(readForm(FORMS.resetPassword, body).newPassword);
     const now = clock.now();
     return db.transaction().execute(async (trx) => {
-      const ticket = await redeemTicket(trx, { secret: body.ticket, purpose: "reset", now });
-      if (!ticket) throw new Problem(403, "link_expired", "This link has expired or was used. Ask for a new one.");
-      await replacePassword(trx, ticket.memberId, passwordHash);
-      return startSession(trx, ticket.memberId, now);
+      const { memberId = null } = (await ticketOwner(trx, body.ticket)) ?? {};
+      // The member is locked before their tickets, as everywhere, or this could deadlock with a deletion.
+      if (memberId) await lockMembers(services, trx, [memberId]);
+      if (!(await redeemTicket(trx, { secret: body.ticket, purpose: "reset", memberId, now }))) {
+        throw new Problem(403, "link_expired", "This link has expired or was used. Ask for a new one.");
+      }
+      await replacePassword(trx, memberId, passwordHash);
+      return startSession(trx, memberId, now);
     });
   });
 }

@@ -9,14 +9,20 @@ export const issueTicket = (db, { secret, purpose, memberId = null, now, minutes
     .values({ hash: sha256(secret), purpose, memberId, expiresAt: now + minutes * MINUTE_MS })
     .execute();
 
-/** Uses the ticket up. Gives `{ memberId }`, or undefined when there is no such live ticket. */
-export const redeemTicket = (db, { secret, purpose, now }) =>
-  db
+/** `{ memberId }` of the ticket, whether or not it is live, or undefined. */
+export const ticketOwner = (db, secret) =>
+  db.selectFrom("tickets").select("memberId").where("hash", "=", sha256(secret)).executeTakeFirst();
+
+/** Uses the ticket up, if it is live and was issued to `memberId`, which is null for nobody. Says whether it was. */
+export async function redeemTicket(db, { secret, purpose, memberId, now }) {
+  const { numDeletedRows } = await db
     .deleteFrom("tickets")
     .where("hash", "=", sha256(secret))
     .where("purpose", "=", purpose)
+    .where("memberId", memberId === null ? "is" : "=", memberId)
     .where("expiresAt", ">", now)
-    .returning("memberId")
     .executeTakeFirst();
+  return numDeletedRows > 0;
+}
 
 export const voidTickets = (db, memberId) => db.deleteFrom("tickets").where("memberId", "=", memberId).execute();

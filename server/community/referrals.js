@@ -1,6 +1,7 @@
 import { FORMS } from "../../utils/fields.js";
 import { withReferralReward } from "../../utils/rules/tokens.js";
 import { findMember, ledgerOf, lockMembers, stillThere } from "../accounts/members.js";
+import { isMissingMember } from "../db/rows.js";
 import { LIMITED } from "../http/access.js";
 import { formSchema, readForm } from "../http/forms.js";
 import { Problem } from "../problem.js";
@@ -11,17 +12,26 @@ const REFERRALS_LISTED = 200;
 
 const codeRefused = (code, message) => new Problem(409, code, message, "referralCode");
 
+const unknownCode = () => codeRefused("unknown_code", "No one has that referral code. Check it with your friend.");
+
 const referralOf = (db, refereeId) =>
   db.selectFrom("referrals").select(["referrerId", "state"]).where("refereeId", "=", refereeId).executeTakeFirst();
 
 export async function referrerWithCode(db, referralCode) {
   const referrer = await findMember(db, "referralCode", referralCode);
-  if (!referrer) throw codeRefused("unknown_code", "No one has that referral code. Check it with your friend.");
+  if (!referrer) throw unknownCode();
   return referrer.id;
 }
 
+/** The referee is new or locked, so a member who has gone is the referrer. */
 export const addReferral = (trx, { referrerId, refereeId, now }) =>
-  trx.insertInto("referrals").values({ referrerId, refereeId, state: "joined", createdAt: now }).execute();
+  trx
+    .insertInto("referrals")
+    .values({ referrerId, refereeId, state: "joined", createdAt: now })
+    .execute()
+    .catch((error) => {
+      throw isMissingMember(error) ? unknownCode() : error;
+    });
 
 /**
  * Runs `work(trx, { member, referrer })` with the member locked, and their referrer too while the reward is unpaid.

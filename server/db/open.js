@@ -27,7 +27,8 @@ export async function openDatabase(config) {
   } catch (error) {
     await database?.db.destroy();
     if (error instanceof SetupError) throw error;
-    const place = config.databaseUrl ? "DATABASE_URL" : sqlitePath(config);
-    throw new SetupError(`Can't open the database at ${place}: ${error.message || error.code}`, { cause: error });
+    // The address can hold a password.
+    const place = config.databaseUrl ? "the PostgreSQL database" : `the database at ${sqlitePath(config)}`;
+    throw new SetupError(`Can't open ${place}: ${error.message || error.code}`, { cause: error });
   }
 }

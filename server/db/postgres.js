@@ -18,8 +18,11 @@ export function connectPostgres(connectionString) {
     beforeMigrating: async () => {},
     lockSchema: (trx) => sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
     locking: (query) => query.forNoKeyUpdate(),
+    // Also holds off new rows that point at this one. Strengthening a weaker lock later can deadlock.
+    lockingToDelete: (query) => query.forUpdate(),
     skippingLocked: (query) => query.forNoKeyUpdate().skipLocked(),
     // Autovacuum reclaims deleted rows.
     scrub: async () => {},
+    finishScrub: async () => {},
   };
 }

@@ -33,6 +33,9 @@ export const pick = (row, columns) => Object.fromEntries(columns.map((column) =>
 
 export const isUniqueViolation = ({ code }) => code === "23505" || /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(code);
 
+/** Every foreign key points at `members`. */
+export const isMissingMember = ({ code }) => code === "23503" || code === "SQLITE_CONSTRAINT_FOREIGNKEY";
+
 /** Inserts `rows`, replacing any that have the same `keys`. */
 export function upsert(db, table, keys, rows) {
   const others = Object.keys(rows[0]).filter((column) => !keys.includes(column));

@@ -25,6 +25,13 @@ export function connectSqlite(path) {
   file.pragma("foreign_keys = ON");
   file.pragma("secure_delete = ON");
   const db = new Kysely({ dialect: new SqliteDialect({ database: withKeptStatements(file) }) });
+
+  let logHoldsDeleted = false;
+  /** A backup that is still reading keeps the log from being emptied, and housekeeping then tries again. */
+  async function finishScrub() {
+    if (logHoldsDeleted) logHoldsDeleted = (await sql`pragma wal_checkpoint(truncate)`.execute(db)).rows[0].busy === 1;
+  }
+
   return {
     db,
     engine: "sqlite",
@@ -34,11 +41,14 @@ export function connectSqlite(path) {
     // One writer at a time: being in a transaction is the lock.
     lockSchema: async () => {},
     locking: (query) => query,
+    lockingToDelete: (query) => query,
     skippingLocked: (query) => query,
     /** Page splits leave stale copies of rows that `secure_delete` misses, and the log holds old pages. */
     async scrub() {
+      logHoldsDeleted = true;
       await sql`vacuum`.execute(db);
-      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      await finishScrub();
     },
+    finishScrub,
   };
 }

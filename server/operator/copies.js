@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { existsSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { sql } from "kysely";
 import { INVENTORY_TABLES } from "../../constants/inventory.js";
+import { isPostgresUrl } from "../config.js";
 import { openDatabase } from "../db/open.js";
 import { connectSqlite } from "../db/sqlite.js";
 import { SetupError } from "../problem.js";
@@ -21,7 +22,7 @@ export async function backUp({ db, engine }, file) {
     await copy.db.destroy();
     renameSync(partial, file);
   } catch (error) {
-    rmSync(partial, { force: true });
+    if (existsSync(partial)) rmSync(partial);
     throw new SetupError(`Can't write ${file} (${error.code}).`, { cause: error });
   }
   return `Backed up to ${file}.`;
@@ -47,6 +48,7 @@ async function copyTable(from, to, table) {
 /** Copies every row in one transaction on each side. Sessions and cursors come too, so devices notice nothing. */
 export async function moveToPostgres({ db, engine }, databaseUrl) {
   if (engine !== "sqlite") throw new SetupError("Unset DATABASE_URL: this command reads the embedded database.");
+  if (!isPostgresUrl(databaseUrl)) throw new SetupError("Give an address that starts with postgres://.");
   const target = await openDatabase({ databaseUrl });
   const tables = Object.keys(INVENTORY_TABLES);
   try {
