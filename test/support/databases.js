@@ -20,6 +20,7 @@ async function onPostgres(url, statement) {
 }
 
 export async function scratchPostgres(adminUrl = POSTGRES_URL) {
+  if (!adminUrl) throw new Error("This test needs PostgreSQL. Run it through scripts/with-postgres.js.");
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   await onPostgres(adminUrl, `create database ${name}`);
   const url = Object.assign(new URL(adminUrl), { pathname: `/${name}` }).href;
@@ -31,4 +32,11 @@ export async function scratchDatabase() {
   if (!POSTGRES_URL) return { env: { DATA_DIR: scratchDir() }, drop: async () => {} };
   const { url, drop } = await scratchPostgres();
   return { env: { DATABASE_URL: url }, drop };
+}
+
+/** The environment of an empty database that outlives the servers which the test `t` starts on it. */
+export async function databaseFor(t) {
+  const { env, drop } = await scratchDatabase();
+  t.after(drop);
+  return env;
 }

@@ -5,6 +5,7 @@ import { migrateServer } from "../../server/db/migrate.js";
 import { openDatabase } from "../../server/db/open.js";
 import { connectSqlite } from "../../server/db/sqlite.js";
 import { seedContent } from "../../server/library/content.js";
+import { setCurator } from "../../server/operator/accounts.js";
 import { dateIn } from "../../utils/zones.js";
 import { POSTGRES_URL, scratchDatabase } from "./databases.js";
 
@@ -81,11 +82,23 @@ export function apiHelpers(send, clock) {
 }
 
 /** The same helpers for a server that listens at `url`. */
-export const apiAt = (url, clock) =>
-  apiHelpers(async (method, path, headers, body) => {
+export function apiAt(url, clock) {
+  async function send(method, path, headers, body) {
     const response = await fetch(url + path, { method, headers, body });
     return { status: response.status, headers: Object.fromEntries(response.headers), text: await response.text() };
-  }, clock);
+  }
+  return { ...apiHelpers(send, clock), origin: () => url };
+}
+
+/** "200", or a refusal as "409 username_taken". */
+export const outcome = ({ status, body }) => [status, body.error?.code].filter(Boolean).join(" ");
+
+/** How many times each value occurs. */
+export const tally = (values) =>
+  values.reduce((counts, value) => ({ ...counts, [value]: (counts[value] ?? 0) + 1 }), {});
+
+/** Starts `task(index)` that many times at once. */
+export const atOnce = (length, task) => Promise.all(Array.from({ length }, (_, index) => task(index)));
 
 async function memoryDatabase() {
   const database = connectSqlite(":memory:");
@@ -94,10 +107,10 @@ async function memoryDatabase() {
 }
 
 /** The real app and database with no socket. SQLite is in memory unless `env` names a DATA_DIR. */
-export async function testServer({ clock = manualClock(), env = {} } = {}) {
+export async function testServer({ clock = manualClock(), env = {}, webDir } = {}) {
   const scratch = POSTGRES_URL && !env.DATA_DIR && !env.DATABASE_URL ? await scratchDatabase() : null;
   const settings = { AUTH_ATTEMPTS: "1000000", ...scratch?.env, ...env };
-  const config = readConfig(settings);
+  const config = { ...readConfig(settings), ...(webDir && { webDir }) };
   const database = settings.DATA_DIR || settings.DATABASE_URL ? await openDatabase(config) : await memoryDatabase();
   await seedContent(database.db);
   const logged = [];
@@ -124,4 +137,18 @@ export async function testServer({ clock = manualClock(), env = {} } = {}) {
       await scratch?.drop();
     },
   };
+}
+
+/** A testServer that closes when the test `t` ends. */
+export async function serverFor(t, options) {
+  const server = await testServer(options);
+  t.after(() => server.close());
+  return server;
+}
+
+/** A new member of a testServer whom the operator has made a curator. */
+export async function newCurator(server) {
+  const curator = await server.join();
+  await setCurator(server, curator.email, true);
+  return curator;
 }

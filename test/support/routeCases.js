@@ -1,0 +1,63 @@
+import { shiftDate } from "../../utils/dates.js";
+import { softPasskey } from "./authenticator.js";
+import { PASSWORD } from "./server.js";
+
+/** A well-formed request for each route, naming all that it can of `account`, which is from fillAccount. */
+export function routeCases(account, origin) {
+  const { member, ids, passkey, options, madeOn, month, charityId, epoch, contentVersion } = account;
+  const change = (type, fields) => member.change(type, { madeOn, ...fields });
+  const stranger = softPasskey(origin, Buffer.from(passkey.id, "base64url"));
+  const act = { title: "Wave", description: "Wave to a neighbour.", category: "community", active: true };
+  const quote = { text: "Be kind.", attribution: "Someone", source: "Somewhere", showDate: "" };
+  const changes = [
+    change("undo", { completionId: ids.completion }),
+    change("log", { id: ids.completion, actId: "work-001", note: "Mine now", endsPauseId: ids.pause }),
+    change("endPause", { pauseId: ids.pause }),
+    change("read", { notificationIds: [ids.notification] }),
+    change("repair", { date: shiftDate(madeOn, -1) }),
+    change("pause", { id: ids.pause, start: shiftDate(madeOn, 1), end: shiftDate(madeOn, 2) }),
+    change("zone", { timezone: "Asia/Tokyo" }),
+    change("settings", { values: { theme: "dark", categories: ["work"], quietStart: "21:00", accent: 3 } }),
+  ];
+
+  return {
+    "GET /api/health": {},
+    "POST /api/account": { body: { email: member.email, password: PASSWORD, timezone: "UTC", referralCode: "" } },
+    "GET /api/account": {},
+    "POST /api/session": { body: { email: member.email, password: "not their password" } },
+    "DELETE /api/session": {},
+    "DELETE /api/account/other-sessions": {},
+    "PUT /api/account/password": { body: { password: PASSWORD, newPassword: PASSWORD } },
+    "POST /api/account/password-reset": { body: { ticket: options.challenge, newPassword: PASSWORD } },
+    "POST /api/passkeys/options": {},
+    "POST /api/passkeys": { body: { credential: stranger.create(options) } },
+    "DELETE /api/passkeys/:id": { param: passkey.id },
+    "POST /api/session/passkey/options": {},
+    "POST /api/session/passkey": { body: { credential: stranger.get({ ...options, rpId: options.rp.id }) } },
+    "POST /api/sync": { body: { cursor: 1, contentVersion, epoch, changes } },
+    "GET /api/leaderboard": {},
+    "PUT /api/account/username": { body: { username: `user_${account.marker}` } },
+    "GET /api/referrals": {},
+    "POST /api/referrals": { body: { referralCode: member.memberId.slice(0, 8) } },
+    "GET /api/charities": {},
+    "PUT /api/charities/choice": { body: { month, charityIds: [charityId] } },
+    "GET /api/account/export": {},
+    "POST /api/account/deletion": { body: { confirmation: "DELETE" } },
+    "GET /api/curator/library": {},
+    "POST /api/curator/acts": { body: act },
+    "PUT /api/curator/acts/:id": { param: "family-001", body: act },
+    "POST /api/curator/quotes": { body: quote },
+    "PUT /api/curator/quotes/:id": { param: "quote-001", body: quote },
+    "GET /api/curator/charities/:month": { param: month },
+    "PUT /api/curator/charities/:month": { param: "2100-01", body: { names: "A food bank\nA shelter" } },
+  };
+}
+
+export function caseFor(cases, { method, url }) {
+  const found = cases[`${method} ${url}`];
+  if (!found) throw new Error(`${method} ${url} has no case in test/support/routeCases.js`);
+  return found;
+}
+
+/** A route's path under /api, with its one parameter filled in. */
+export const pathOf = ({ url }, param) => url.replace("/api", "").replace(/:\w+/, () => param);
