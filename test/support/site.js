@@ -20,14 +20,21 @@ export function asPhone(page) {
     button: (name) => control("button", name),
     text: (text) => visible(page.getByText(text, { exact: typeof text === "string" })),
     id: (testId) => visible(page.getByTestId(testId)),
-    field: (label) => control("textbox", label).or(visible(page.getByLabel(label, { exact: true }))).first(),
+    field: (label) =>
+      control("textbox", label)
+        .or(visible(page.getByLabel(label, { exact: true })))
+        .first(),
     tap: (name) => phone.button(name).click(),
     tab: (name) => control("tab", name).click(),
     sees: (text) => phone.text(text).waitFor(),
     /** Waits until the element with this test id reads exactly `value`. */
     reads: (testId, value) => visible(page.getByTestId(testId).filter({ hasText: new RegExp(`^${value}$`) })).waitFor(),
     /** Waits until the calendar reads out `state` for `date`. */
-    dayIs: (date, state) => phone.id(`day-${date}`).and(page.getByLabel(new RegExp(`: ${state}$`))).waitFor(),
+    dayIs: (date, state) =>
+      phone
+        .id(`day-${date}`)
+        .and(page.getByLabel(new RegExp(`: ${state}$`)))
+        .waitFor(),
     synced: () => phone.button("Sync: Synced").waitFor(),
     logFirstIdea: () => phone.tap(/^Mark done:/),
     offline: (value = true) => page.context().setOffline(value),
@@ -79,8 +86,14 @@ export async function startSite({ env = {}, webDir } = {}) {
   const clock = movableClock();
   clock.set(MORNING);
   const logged = [];
-  const config = { ...readConfig({ PORT: "0", DATA_DIR: scratchDir(), AUTH_ATTEMPTS: "100000", ...env }), ...(webDir && { webDir }) };
-  const [server, browser] = await Promise.all([startServer(config, { clock, log: (line) => logged.push(line) }), launchChromium()]);
+  const config = {
+    ...readConfig({ PORT: "0", DATA_DIR: scratchDir(), AUTH_ATTEMPTS: "100000", ...env }),
+    ...(webDir && { webDir }),
+  };
+  const [server, browser] = await Promise.all([
+    startServer(config, { clock, log: (line) => logged.push(line) }),
+    launchChromium(),
+  ]);
   const api = apiAt(server.url, clock);
 
   const site = {
@@ -90,7 +103,7 @@ export async function startSite({ env = {}, webDir } = {}) {
     browser,
     clock,
     logged,
-    /** Uncaught errors and policy violations in any page. */
+    /** Errors and policy violations in any page. */
     faults: [],
 
     /** A member past onboarding, with an act on each of `days` days. The last was `missed` days before yesterday. */
@@ -109,7 +122,11 @@ export async function startSite({ env = {}, webDir } = {}) {
       await context.clock.install({ time: clock.now() });
       context.setDefaultTimeout(20_000);
       context.on("weberror", (fault) => site.faults.push(fault.error().stack));
-      context.on("console", (line) => /Content Security Policy/.test(line.text()) && site.faults.push(line.text()));
+      context.on("console", (line) => {
+        // The browser logs each refused or unreachable request, which tests cause on purpose.
+        if (line.type() === "error" && !line.text().startsWith("Failed to load resource"))
+          site.faults.push(line.text());
+      });
       const page = await context.newPage();
       await page.goto(site.url + path);
       return asPhone(page);

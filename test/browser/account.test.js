@@ -1,0 +1,198 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import { test } from "node:test";
+import { resetLink, revokeSessions } from "../../server/operator/accounts.js";
+import { eventually, siteForTests } from "../support/browserTests.js";
+import { PASSWORD, newEmail } from "../support/server.js";
+
+const site = await siteForTests();
+
+async function signOut(phone) {
+  await phone.tab("Settings");
+  await phone.tap("Sign out");
+}
+
+async function withAuthenticator(phone) {
+  const devtools = await phone.page.context().newCDPSession(phone.page);
+  await devtools.send("WebAuthn.enable");
+  const options = {
+    protocol: "ctap2",
+    transport: "internal",
+    hasResidentKey: true,
+    hasUserVerification: true,
+    isUserVerified: true,
+  };
+  await devtools.send("WebAuthn.addVirtualAuthenticator", { options });
+  return phone;
+}
+
+async function signInWithPasskey(phone) {
+  await phone.control("radio", "I have an account").click();
+  await phone.tap("Sign in with a passkey");
+}
+
+test("a taken email, a bad code, a wrong password and no network each show inline and keep what was typed", async () => {
+  const { email } = await site.member();
+  const typed = `  ${email.toUpperCase()} `;
+  const phone = await site.phone();
+  await phone.fill({ Email: typed, Password: PASSWORD, "Referral code (optional)": "AAAAAAAA" });
+  await phone.tap("Create account");
+  await phone.sees(/^No one has that referral code/);
+  await phone.fill({ "Referral code (optional)": "" });
+  await phone.tap("Create account");
+  await phone.sees("That email already has an account. Sign in instead.");
+  await phone.submitSignIn(typed, "not the password");
+  await phone.sees("That email and password don't match.");
+  await phone.offline();
+  await phone.submitSignIn(typed);
+  await phone.sees(/^Can't reach the server/);
+  assert.equal(await phone.field("Password").inputValue(), PASSWORD);
+  await phone.offline(false);
+  await phone.tap("Sign in");
+  await phone.synced();
+});
+
+test("a passkey added at sign-up signs the member in", async () => {
+  const phone = await withAuthenticator(await site.phone());
+  await phone.control("switch", /^Add a passkey too/).click();
+  await phone.fill({ Email: newEmail(), Password: PASSWORD });
+  await phone.tap("Create account");
+  await phone.sees("Passkey added.");
+  await phone.tap("Start");
+  await phone.logFirstIdea();
+  await phone.sees("Done · Synced");
+  await signOut(phone);
+  await signInWithPasskey(phone);
+  await phone.reads("streak", 1);
+});
+
+test("a passkey added in Settings works until it is removed", async () => {
+  const phone = await withAuthenticator(await site.phoneOf(await site.member({ days: 2 })));
+  await phone.settings("Account");
+  await phone.tap("Add a passkey");
+  await phone.button("Remove").waitFor();
+  await phone.tap("Back");
+  await signOut(phone);
+  await signInWithPasskey(phone);
+  await phone.reads("streak", 2);
+
+  await phone.settings("Account");
+  await phone.tap("Remove");
+  await phone.tap("Remove it");
+  await phone.sees("Passkey removed.");
+  await phone.tap("Back");
+  await signOut(phone);
+  await signInWithPasskey(phone);
+  await phone.sees(/^That passkey wasn't accepted/);
+});
+
+test("signing out with pending changes asks, and the next account sees nothing of the last", async () => {
+  const phone = await site.phoneOf(await site.member({ days: 6 }));
+  await phone.offline();
+  await phone.logFirstIdea();
+  await signOut(phone);
+  await phone.sees("1 change would be lost");
+  await phone.tap("Stay signed in");
+  await phone.tap("Sign out");
+  await phone.tap("Sign out anyway");
+  await phone.sees("One kind act a day.");
+  await phone.offline(false);
+  const next = await site.member();
+  await phone.signIn(next.email);
+  await phone.sees("Best 0");
+  assert.deepEqual((await next.stored()).completions, []);
+});
+
+test("a session that has ended keeps its pending act, which syncs after signing in again", async () => {
+  const member = await site.member();
+  const phone = await site.phoneOf(member);
+  await revokeSessions(site, member.email);
+  await phone.logFirstIdea();
+  await phone.sees("Your acts are safe here. Sign in again to sync them.");
+  await phone.tap("Sign in");
+  await phone.fill({ [`Password for ${member.email}`]: PASSWORD });
+  await phone.field(`Password for ${member.email}`).press("Enter");
+  await phone.sees("Everything is synced.");
+  await phone.tap("Back");
+  await phone.sees("Done · Synced");
+});
+
+test("changing the password ends the other sessions", async () => {
+  const member = await site.member();
+  const phone = await site.phoneOf(member);
+  await phone.settings("Account");
+  await phone.fill({ "Current password": "wrong", "New password": "another long password" });
+  await phone.tap("Change password");
+  await phone.sees("That isn't your current password.");
+  await phone.fill({ "Current password": PASSWORD });
+  await phone.tap("Change password");
+  await phone.sees("Signed in on 1 device");
+  assert.equal((await member.call("GET", "/account")).status, 401);
+});
+
+test("an operator's reset link sets a new password, once", async () => {
+  const { email } = await site.member({ days: 3 });
+  const link = new URL(await resetLink(site, email));
+  async function useLink() {
+    const phone = await site.phone({ path: link.pathname + link.hash });
+    await phone.fill({ "New password": "a brand new password" });
+    await phone.tap("Save and sign in");
+    return phone;
+  }
+  await (await useLink()).reads("streak", 3);
+  await (await useLink()).sees(/^This link has expired or was used/);
+  assert.equal((await site.api.signIn(email, "a brand new password")).status, 200);
+});
+
+test("Download my data saves one readable JSON file with the notes in it", async () => {
+  const member = await site.member();
+  await member.push(member.act({ note: "For the file 🌱" }));
+  const phone = await site.phoneOf(member);
+  const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.settings("Download my data")]);
+  assert.equal(download.suggestedFilename(), "kindling-data.json");
+  const data = JSON.parse(readFileSync(await download.path(), "utf8"));
+  assert.equal(data.members[0].email, member.email);
+  assert.equal(data.completions[0].note, "For the file 🌱");
+});
+
+test("deletion needs DELETE and a connection, and the other device clears itself", async () => {
+  const member = await site.member({ days: 2 });
+  const [phone, second] = [await site.phoneOf(member), await site.phoneOf(member)];
+  await phone.settings("Delete my data");
+  await phone.tap("Delete everything");
+  await phone.sees("Type DELETE to confirm.");
+  await phone.fill({ "Type DELETE to confirm": "DELETE" });
+  await phone.offline();
+  await phone.tap("Delete everything");
+  await phone.sees(/^Deletion needs a connection/);
+  await phone.offline(false);
+  await phone.tap("Delete everything");
+  await phone.sees(/^Your account and all its data were deleted/);
+  await second.logFirstIdea();
+  await second.sees(/^Your account and all its data were deleted/);
+  assert.equal((await site.api.signIn(member.email)).status, 401);
+});
+
+test("a damaged local database is set aside, the member is told, and the history comes back", async () => {
+  const phone = await site.phoneOf(await site.member({ days: 5 }));
+  await phone.page.goto(`${site.url}/api/health`);
+  const damaged = await eventually(() => phone.page.evaluate(scribbleOnDatabase));
+  assert.equal(damaged, 1);
+  await phone.page.goto(site.url);
+  await phone.sees(/couldn't be opened, so it was set aside/);
+  await phone.reads("streak", 5);
+});
+
+/** Runs in the page. expo-sqlite keeps each database after a 4 KB header, in a file of a pool. */
+async function scribbleOnDatabase() {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+  let count = 0;
+  for await (const handle of pool.values()) {
+    if ((await (await handle.getFile()).slice(4096, 4102).text()) !== "SQLite") continue;
+    const writer = await handle.createWritable({ keepExistingData: true });
+    await writer.write({ type: "write", position: 4096, data: "Not a database any more" });
+    await writer.close();
+    count += 1;
+  }
+  return count;
+}

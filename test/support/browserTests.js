@@ -1,0 +1,23 @@
+import assert from "node:assert/strict";
+import { after, afterEach } from "node:test";
+import { startSite } from "./site.js";
+
+/** A site for one test file. Each test fails if a page or the server reported a fault during it. */
+export async function siteForTests(options) {
+  const site = await startSite(options);
+  afterEach(async () => assert.deepEqual(await site.reset(), []));
+  after(() => site.close());
+  return site;
+}
+
+/** Runs `check` until it stops throwing, for what a page does in the background. */
+export async function eventually(check) {
+  for (let triesLeft = 150; ; triesLeft -= 1) {
+    try {
+      return await check();
+    } catch (error) {
+      if (triesLeft === 0) throw error;
+      await new Promise((resume) => setTimeout(resume, 100));
+    }
+  }
+}

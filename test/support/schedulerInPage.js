@@ -1,0 +1,5 @@
+import { recordingScheduler } from "./recordingScheduler.js";
+
+export const scheduler = recordingScheduler();
+
+globalThis.reminderRecorder = scheduler;
