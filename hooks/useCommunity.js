@@ -41,18 +41,18 @@ export function useCharity() {
   const changes = useChanges();
   const { adsOptIn } = useSettings();
   const remote = useServerPage("/charities");
+  const { month, chosen = [] } = remote.page ?? {};
   const thisMonth = monthOf(useToday());
 
   const choice = useTask(async (charityIds) => {
     // The server takes a choice only once it knows that ads are on.
     if (client.state.getState().pending.length > 0) await client.sync();
-    const result = await client.call("PUT", "/charities/choice", { month: remote.page.month, charityIds });
+    const result = await client.call("PUT", "/charities/choice", { month, charityIds });
     await client.fetchAndKeep("/charities");
     return result;
   });
 
   function toggleCharity(id) {
-    const { chosen } = remote.page;
     if (chosen.includes(id)) choice.run(chosen.filter((other) => other !== id));
     else if (chosen.length < CHARITY_PICKS) choice.run([...chosen, id]);
     else toast(`You can pick up to ${CHARITY_PICKS}. Untick one first.`);
@@ -62,7 +62,7 @@ export function useCharity() {
     adsOptIn,
     setAdsOptIn: (value) => changes.changeSettings({ adsOptIn: value }),
     remote,
-    locked: remote.page !== undefined && remote.page.month < thisMonth,
+    locked: month < thisMonth,
     choice,
     toggleCharity,
   };

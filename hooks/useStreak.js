@@ -120,6 +120,6 @@ export function usePausePicker() {
     canPick: (date) => allowed(extending(date) ? range.start : date, date),
     pick: (date) => setPicked(extending(date) ? { ...range, end: date, settled: true } : { start: date, end: date }),
     clear: () => setPicked(null),
-    save: () => changes.pause(range.start, range.end),
+    save: () => changes.pause(range?.start, range?.end),
   };
 }

@@ -19,6 +19,8 @@ export class NewerFormatError extends Error {
 
 /** Brings a database to the newest format, one transaction a step. A newer one is refused before any write. */
 export async function migrateDevice(db, steps = STEPS) {
+  // On the web only execAsync reports why a file won't open: a query's error is lost when its statement is finalized.
+  await db.execAsync("SELECT count(*) FROM sqlite_master");
   const [{ user_version: found }] = await db.getAllAsync("PRAGMA user_version");
   if (found > steps.length) throw new NewerFormatError(found);
   // Deleted rows are overwritten and the journal is emptied after each commit, so an undone note leaves the disk.

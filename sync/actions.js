@@ -34,7 +34,10 @@ export function createActions({ state, replica, inTurn, clock, newId, emit }) {
       if (!state.getState().ledger) return { refusal: "not_saved" };
       const at = clock.now();
       await noticeZone(at);
-      return task(at, todayAt(at));
+      const today = todayAt(at);
+      // A screen that slept through midnight catches up at the first tap, even one that is refused.
+      if (today !== state.getState().today) state.setState({ today });
+      return task(at, today);
     }).catch(() => ({ refusal: "not_saved" }));
 
   const make = (fields) => now((at, today) => commit(fields, at, today));

@@ -10,7 +10,7 @@ const openSync = () => router.navigate("/sync");
 function RepairOffer() {
   const offer = useRepairOffer();
   if (!offer) return null;
-  const left = offer.daysLeft === 1 ? "Today is the last day" : `${offer.daysLeft} days left`;
+  const left = offer.daysLeft === 1 ? "Today is the last day for it" : `You have ${offer.daysLeft} days to do it`;
   return (
     <Notice
       icon="repair"

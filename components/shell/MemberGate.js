@@ -29,9 +29,9 @@ function FirstSync() {
   );
 }
 
-function stageOf({ session, ledger }) {
+function stageOf({ session, ledger, today }) {
   if (!session) return "signedOut";
-  if (!ledger) return "firstSync";
+  if (!ledger || !today) return "firstSync";
   return ledger.profile.settings.onboarded ? "ready" : "onboarding";
 }
 

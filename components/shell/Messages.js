@@ -12,7 +12,7 @@ function Toast({ text, action }) {
   const styles = useStyles();
   function act() {
     hideToast();
-    action.onPress();
+    action?.onPress();
   }
   return (
     <Snackbar

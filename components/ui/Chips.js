@@ -9,7 +9,7 @@ import { Words } from "./Words";
 export function Chips({ label, options, isOn, onPress, several = false }) {
   const styles = useStyles();
   return (
-    <Line gap="xs" wrap role={several ? "group" : "radiogroup"} aria-label={label}>
+    <Line gap={several ? "sm" : "xs"} wrap role={several ? "group" : "radiogroup"} aria-label={label}>
       {Object.entries(options).map(([value, name]) => (
         <Tap
           key={value}
@@ -41,7 +41,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  half: { minWidth: "45%" },
+  half: { flexBasis: "45%", minWidth: 132 },
   on: { borderColor: colors.accent, backgroundColor: colors.accent },
   ticked: { borderColor: colors.accent, backgroundColor: colors.tint },
 }));
