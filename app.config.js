@@ -5,17 +5,6 @@ import { checkedApiAddress } from "./utils/apiAddress.js";
 
 const pageColour = (scheme) => paletteFor({ scheme, accent: 0 }).page;
 
-/** Libraries ask for these, and the app uses none of them. */
-const BLOCKED_PERMISSIONS = [
-  "com.google.android.gms.permission.AD_ID",
-  "com.google.android.c2dm.permission.RECEIVE",
-  "android.permission.READ_EXTERNAL_STORAGE",
-  "android.permission.WRITE_EXTERNAL_STORAGE",
-  "android.permission.SYSTEM_ALERT_WINDOW",
-  "android.permission.USE_BIOMETRIC",
-  "android.permission.USE_FINGERPRINT",
-];
-
 const collected = (type, linked) => ({
   NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
   NSPrivacyCollectedDataTypeLinked: linked,
@@ -43,6 +32,7 @@ export default function appConfig({ projectRoot }) {
       bundleIdentifier: BUNDLE_ID,
       supportsTablet: true,
       associatedDomains: protocol === "https:" ? [`webcredentials:${hostname}`] : [],
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyTrackingDomains: [],
@@ -57,10 +47,11 @@ export default function appConfig({ projectRoot }) {
       // Notes would otherwise be copied to the member's Google backup, out of reach of "Delete my data".
       allowBackup: false,
       adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#B8431A" },
-      blockedPermissions: BLOCKED_PERMISSIONS,
     },
     web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
     plugins: [
+      // The first plugin has the last word.
+      "./scripts/native-privacy.cjs",
       ["expo-router", { root: "./app", sitemap: false }],
       ["expo-splash-screen", { ...splash("light"), dark: splash("dark"), imageWidth: 120 }],
       ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#B8431A" }],
