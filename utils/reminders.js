@@ -1,7 +1,7 @@
 // Reminder times are read on the phone's own clock (`zone`). Whether a day is done or paused goes by the profile's.
 
 import { FREQUENCIES, PENDING_REMINDERS_MAX, REMINDER_PROMPTS, REMINDER_TITLE } from "../constants/reminders.js";
-import { DAY_MS, datesFrom, dayNumber, minutesOf, shiftDate } from "./dates.js";
+import { DAY_MS, datesFrom, dayNumber, shiftDate } from "./dates.js";
 import { completionsOn } from "./rules/completions.js";
 import { DONE, eachMark, markOn } from "./rules/marks.js";
 import { dateIn, instantOf } from "./zones.js";
@@ -18,9 +18,9 @@ export const reminderTimes = (settings) =>
 export const allSilenced = (settings) => settings.frequency !== "off" && reminderTimes(settings).length === 0;
 
 function occurrencesOn(date, { settings }, zone) {
-  return reminderTimes(settings).map((time) => {
+  return reminderTimes(settings).map((time, index, times) => {
     const at = instantOf(date, time, zone);
-    const prompt = (dayNumber(date) + minutesOf(time) / 60) % REMINDER_PROMPTS.length;
+    const prompt = (dayNumber(date) * times.length + index) % REMINDER_PROMPTS.length;
     return {
       time,
       at,

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { resetLink, revokeSessions } from "../../server/operator/accounts.js";
-import { eventually, siteForTests } from "../support/browserTests.js";
+import { siteForTests } from "../support/browserTests.js";
+import { eventually } from "../support/eventually.js";
 import { PASSWORD, newEmail } from "../support/server.js";
 
 const site = await siteForTests();

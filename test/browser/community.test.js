@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { eventually, siteForTests } from "../support/browserTests.js";
+import { siteForTests } from "../support/browserTests.js";
+import { eventually } from "../support/eventually.js";
 
 const site = await siteForTests();
 

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { resolve } from "node:path";
 import { test } from "node:test";
 import { buildWeb } from "../../scripts/web-build.js";
-import { eventually, siteForTests } from "../support/browserTests.js";
+import { siteForTests } from "../support/browserTests.js";
+import { eventually } from "../support/eventually.js";
 
 const webDir = resolve(".cache/web-with-recorder");
 const standIns = ["metro.config.cjs", "schedulerInPage.js", "recordingScheduler.js"].map(

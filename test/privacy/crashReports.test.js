@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, afterEach, test } from "node:test";
-import { eventually } from "../support/browserTests.js";
+import { eventually } from "../support/eventually.js";
 import { PHONE, startSite } from "../support/site.js";
 import { standIn } from "../support/standIn.js";
 

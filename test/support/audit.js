@@ -14,7 +14,7 @@ export async function axeFindings(page) {
 export const layoutFindings = (page) =>
   page.evaluate((target) => {
     const findings = [];
-    for (const node of document.querySelectorAll("#root *, [role=dialog] *")) {
+    for (const node of document.querySelectorAll("body *")) {
       const box = node.getBoundingClientRect();
       if (!node.checkVisibility() || box.width === 0 || box.bottom < 0 || node.closest("svg")) continue;
       const name = node.ariaLabel ?? node.textContent.slice(0, 40);
@@ -23,7 +23,9 @@ export const layoutFindings = (page) =>
         const outside = box.left < Math.max(0, holder.left) - 1 || box.right > Math.min(innerWidth, holder.right) + 1;
         if (outside || node.scrollWidth > node.clientWidth + 1) findings.push(`clipped: ${name}`);
       }
-      const control = node.matches("button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]");
+      const control = node.matches(
+        "button, input:not(label > *), label:has(input), textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]",
+      );
       if (control && Math.min(node.offsetWidth, node.offsetHeight) < target) findings.push(`small: ${name}`);
     }
     return findings;

@@ -9,15 +9,3 @@ export async function siteForTests(options) {
   after(() => site.close());
   return site;
 }
-
-/** Runs `check` until it stops throwing, for what a page does in the background. */
-export async function eventually(check) {
-  for (let triesLeft = 150; ; triesLeft -= 1) {
-    try {
-      return await check();
-    } catch (error) {
-      if (triesLeft === 0) throw error;
-      await new Promise((resume) => setTimeout(resume, 100));
-    }
-  }
-}
