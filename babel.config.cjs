@@ -1,5 +1,11 @@
 module.exports = (api) => {
   api.cache(true);
-  // Paper's plugin imports only the components that are used.
-  return { presets: ["babel-preset-expo"], env: { production: { plugins: ["react-native-paper/babel"] } } };
+  return {
+    presets: ["babel-preset-expo"],
+    env: {
+      // Paper's plugin imports only the components that are used.
+      production: { plugins: ["react-native-paper/babel"] },
+      test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+    },
+  };
 };

@@ -53,5 +53,5 @@ export default [
     },
   },
   { files: [...filesIn("server", "scripts", "test", "bench"), "**/*.cjs"], languageOptions: { globals: globals.node } },
-  { files: filesIn("__tests__"), languageOptions: { globals: globals.jest } },
+  { files: filesIn("__tests__"), languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];

@@ -7,7 +7,7 @@ import { standIn } from "../support/standIn.js";
 const MARKER = "m4rk3r";
 
 const sentry = await standIn();
-const site = await startSite({ env: { SENTRY_DSN: `${sentry.origin.replace("//", "//key@")}/1` } });
+const site = await startSite({ env: { SENTRY_DSN: sentry.dsn } });
 after(() => site.close());
 afterEach(() => Promise.all([site.reset(), sentry.received.splice(0)]));
 

@@ -11,5 +11,6 @@ export async function standIn() {
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   server.unref();
-  return { origin: `http://127.0.0.1:${server.address().port}`, received };
+  const host = `127.0.0.1:${server.address().port}`;
+  return { origin: `http://${host}`, dsn: `http://key@${host}/1`, received };
 }

@@ -1,0 +1,71 @@
+import keychain from "expo-secure-store/build/ExpoSecureStore";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl, Share } from "react-native";
+import { openAndJoin, sees, signOut, tab, tap, type } from "./support/phone";
+
+beforeEach(openAndJoin);
+
+test("the session is in the keychain until sign-out", async () => {
+  expect(keychain.values.has("session")).toBe(true);
+  await signOut();
+  expect(keychain.values.has("session")).toBe(false);
+});
+
+test("a screen reader's action on a card logs the act, and Undo takes it back", async () => {
+  const card = screen.getAllByRole("button").find(({ props }) => props.accessibilityActions);
+  fireEvent(card, "accessibilityAction", { nativeEvent: { actionName: "log" } });
+  await sees("Done · Synced");
+  expect(screen.getByTestId("streak")).toHaveTextContent("1");
+  await tap(/^Undo:/);
+  await sees("Not done yet today");
+  expect(screen.getByTestId("streak")).toHaveTextContent("0");
+});
+
+test("an act found in Browse is logged with its note, which the calendar's day then shows", async () => {
+  await tab("Browse");
+  await type("Search acts", "thank");
+  fireEvent.press((await screen.findAllByTestId("act-row"))[0]);
+  await type("Note (optional)", "For the lift home");
+  await tap("Mark done");
+  await sees("Your streak is 1 day.");
+  await tap("Back");
+  await tab("Streak");
+  await tap(/, today: Done$/);
+  expect(await screen.findByTestId("note")).toHaveTextContent("For the lift home");
+});
+
+test("the leaderboard pins the member's own rank, and a pull fetches it again", async () => {
+  await tab("Leaderboard");
+  await type("Username", `u${process.hrtime.bigint()}`);
+  await tap("Claim username");
+  await sees("You · Best 0");
+  fetch.mockClear();
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  expect(fetch).toHaveBeenCalledWith(expect.stringMatching(/\/leaderboard$/), expect.anything());
+});
+
+test("the referral code goes to the system's share sheet", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  await tab("Settings");
+  await tap(/^Invite friends/);
+  const code = (await screen.findByTestId("referral-code")).props.children;
+  await tap("Share my code");
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(code) });
+});
+
+test("each screen under Settings opens", async () => {
+  const landmarks = {
+    Reminders: "Quiet hours",
+    "Ads for Charity": "An animal shelter",
+    Account: "Signed in on 1 device",
+    Sync: "Everything is synced.",
+    Privacy: "Crash reports",
+    "Delete my data": "Delete everything",
+  };
+  await tab("Settings");
+  for (const [row, landmark] of Object.entries(landmarks)) {
+    await tap(new RegExp(`^${row}`));
+    expect(await sees(landmark)).toBeOnTheScreen();
+    await tap("Back");
+  }
+});
