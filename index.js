@@ -1,2 +1,1 @@
 import "./platform/launch";
-import "expo-router/entry";

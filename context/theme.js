@@ -1,6 +1,8 @@
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, StyleSheet, useColorScheme } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme, configureFonts } from "react-native-paper";
+import { ThemeProvider as PaperTheme, configureFonts } from "react-native-paper";
+// Paper's Babel plugin has no path for these two, and would bundle all of Paper to get them.
+import { MD3DarkTheme, MD3LightTheme } from "react-native-paper/lib/module/styles/themes";
 import { DEFAULT_SETTINGS, LARGE_FONT_SCALE } from "../constants/settings";
 import { FONT_FAMILIES } from "../platform/fonts";
 import { paletteFor, typeScale } from "../src/design";

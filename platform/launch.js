@@ -1,3 +1,4 @@
+import "expo-router/entry";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { boot } from "./boot";
 

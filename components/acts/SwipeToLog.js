@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { Animated, Platform, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Animated, PanResponder, Platform, View } from "react-native";
 import { themedStyles, useTheme } from "../../context/theme";
 import { MOTION_MS, RADIUS, SPACE } from "../../src/design";
 import { Icon } from "../ui";
 
 const LOGS_AT = 88;
+
+const isSideways = (_event, { dx, dy }) => dx > 16 && Math.abs(dy) < 14;
 
 /** Swiping right past the tick calls `onSwipe`. `onDrag(true)` lets the card ignore the click that ends a mouse drag. */
 export function SwipeToLog({ enabled, onSwipe, onDrag, children }) {
@@ -13,32 +14,35 @@ export function SwipeToLog({ enabled, onSwipe, onDrag, children }) {
   const { calm } = useTheme();
   const [shift] = useState(() => new Animated.Value(0));
 
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(enabled)
-    .activeOffsetX(16)
-    .failOffsetY([-14, 14])
-    .onStart(() => onDrag(true))
-    .onUpdate(({ translationX }) => shift.setValue(Math.max(0, Math.min(translationX, LOGS_AT * 1.3))))
-    .onEnd(({ translationX }, completed) => {
-      if (completed && translationX >= LOGS_AT) onSwipe();
-      const back = { toValue: 0, duration: calm ? 0 : MOTION_MS, useNativeDriver: Platform.OS !== "web" };
-      Animated.timing(shift, back).start(() => setTimeout(onDrag, 0, false));
-    });
+  function slideBack() {
+    const back = { toValue: 0, duration: calm ? 0 : MOTION_MS, useNativeDriver: Platform.OS !== "web" };
+    Animated.timing(shift, back).start(() => setTimeout(onDrag, 0, false));
+  }
+
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponderCapture: isSideways,
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderGrant: () => onDrag(true),
+    onPanResponderMove: (_event, { dx }) => shift.setValue(Math.max(0, Math.min(dx, LOGS_AT * 1.3))),
+    onPanResponderTerminate: slideBack,
+    onPanResponderRelease(_event, { dx }) {
+      if (dx >= LOGS_AT) onSwipe();
+      slideBack();
+    },
+  });
 
   return (
-    <View>
+    <View {...(enabled && panHandlers)} style={styles.track}>
       <View style={styles.behind}>
         <Icon name="check" tone="onFill" size={24} bold />
       </View>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={{ transform: [{ translateX: shift }] }}>{children}</Animated.View>
-      </GestureDetector>
+      <Animated.View style={{ transform: [{ translateX: shift }] }}>{children}</Animated.View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  track: Platform.select({ web: { touchAction: "pan-y", userSelect: "none" }, default: {} }),
   behind: {
     position: "absolute",
     top: 2,

@@ -1,7 +1,6 @@
 import { SplashScreen } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { APP_NAME } from "../../constants/app";
 import { ClientContext, useSettings } from "../../context/client";
@@ -10,20 +9,23 @@ import { ThemeProvider, useTheme } from "../../context/theme";
 import { useServices } from "../../hooks/useServices";
 import { bootState } from "../../platform/boot";
 import { reportCrash } from "../../platform/crashReports";
+import { RootView } from "../../platform/rootView";
 import { Button, Page, Words } from "../ui";
 import { Messages } from "./Messages";
 import { Obstacle } from "./Obstacle";
 import { Screens } from "./Screens";
 
+const FILL = { flex: 1 };
+
 function Frame({ children }) {
   const { dark } = useTheme();
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
-    <GestureHandlerRootView>
+    <RootView style={FILL}>
       <StatusBar style={dark ? "light" : "dark"} />
       {children}
       <Messages />
-    </GestureHandlerRootView>
+    </RootView>
   );
 }
 
