@@ -1,4 +1,5 @@
 import { createStore as createState } from "zustand/vanilla";
+import { AFTER_DRAWING_MS } from "../constants/app.js";
 import { dueReminders, planReminders } from "../utils/reminders.js";
 import { oneAtATime } from "../utils/serial.js";
 import { dateIn, timeIn } from "../utils/zones.js";
@@ -52,17 +53,13 @@ export function keepReminders(client, scheduler) {
   const reconcile = () => inTurn(() => run(true));
 
   function start() {
-    // On a timer, so that the screen answers a tap before any of this runs.
     let timer;
-    const stops = [
-      client.state.subscribe(() => {
-        clearTimeout(timer);
-        timer = setTimeout(() => inTurn(() => run(false)), 0);
-      }),
-      client.on("synced", reconcile),
-      () => clearTimeout(timer),
-    ];
-    reconcile();
+    function soon() {
+      clearTimeout(timer);
+      timer = setTimeout(() => inTurn(() => run(false)), AFTER_DRAWING_MS);
+    }
+    const stops = [client.state.subscribe(soon), client.on("synced", reconcile), () => clearTimeout(timer)];
+    soon();
     return () => stops.forEach((stop) => stop());
   }
 

@@ -28,6 +28,9 @@ const PUT_STATE = "INSERT OR REPLACE INTO state (key, value) SELECT value ->> 0,
 
 /** `db` is an expo-sqlite database, already migrated. */
 export function createStore(db) {
+  /** Prepared ahead of the tap that needs it, which saves that tap two round trips. */
+  let enqueuing;
+
   async function runOnList(sql, list) {
     if (list.length > 0) await db.runAsync(sql, [JSON.stringify(list)]);
   }
@@ -41,9 +44,10 @@ export function createStore(db) {
   }
 
   return {
-    /** Everything that the app keeps in memory. Of the completions, only those from `since` on. */
+    /** Comes before any other call. Gives all that the app keeps in memory: of the completions, only those from `since` on. */
     async load(since) {
       const [row] = await db.getAllAsync(LOAD, [since]);
+      enqueuing ??= await db.prepareAsync("INSERT INTO outbox (position, change) VALUES (?, ?)");
       const lists = Object.fromEntries(Object.entries(row).map(([name, text]) => [name, JSON.parse(text)]));
       const outbox = lists.outbox.map(([position, change]) => ({ position, change }));
       return { ...lists, outbox, state: Object.fromEntries(lists.state) };
@@ -60,11 +64,7 @@ export function createStore(db) {
      * - `state`: values to set, by key
      */
     async save({ queue, answeredThrough, dropConfirmed, writes = [], state = {} }) {
-      const enqueue = () =>
-        db.runAsync("INSERT INTO outbox (position, change) VALUES (?, ?)", [
-          queue.position,
-          JSON.stringify(queue.change),
-        ]);
+      const enqueue = () => enqueuing.executeAsync([queue.position, JSON.stringify(queue.change)]);
       const values = Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)]);
       // A lone statement is a transaction already, and a member is waiting for this one.
       if (queue && writes.length + values.length === 0) return void (await enqueue());

@@ -1,3 +1,4 @@
+import { AFTER_DRAWING_MS } from "../constants/app.js";
 import { MINUTE_MS } from "../utils/dates.js";
 
 const FIRST_RETRY_MS = 2000;
@@ -34,11 +35,11 @@ export function startAutoSync(client, wakers) {
   function wake() {
     failures = 0;
     eachMinute();
-    syncIn(0);
+    syncIn(AFTER_DRAWING_MS);
   }
 
   const stops = [
-    client.on("queued", () => syncIn(0)),
+    client.on("queued", () => syncIn(AFTER_DRAWING_MS)),
     client.on("synced", (problem) => {
       failures = problem ? failures + 1 : 0;
       syncIn(nextSyncDelay({ failures, problem, random: Math.random() }));

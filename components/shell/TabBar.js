@@ -50,7 +50,7 @@ export function TabBar() {
 }
 
 const useStyles = themedStyles(({ colors, text, scale }) => ({
-  bar: { backgroundColor: colors.page, borderTopColor: colors.line },
+  bar: { backgroundColor: colors.page, borderColor: colors.line },
   label: { fontFamily: text.label.fontFamily, fontSize: 11 * scale, lineHeight: 18 },
   narrowLabel: { fontSize: 11 },
   scene: { backgroundColor: colors.page },

@@ -133,6 +133,29 @@ test("a double tap logs once, and a swipe logs like a tap", async () => {
   assert.equal(new URL(phone.page.url()).pathname, "/");
 });
 
+test("a finger's swipe logs, and a short or upright one does not", async () => {
+  const member = await site.member();
+  const phone = await site.phoneOf(member, { hasTouch: true });
+  const touches = await phone.page.context().newCDPSession(phone.page);
+  async function drag(card, dx, dy) {
+    const { y } = await phone.page
+      .getByRole("button", { name: /^(Mark done|Done):/ })
+      .nth(card)
+      .boundingBox();
+    for (let step = 0; step <= 10; step += 1) {
+      const touchPoints = [{ x: 60 + (dx * step) / 10, y: y + 20 + (dy * step) / 10 }];
+      await touches.send("Input.dispatchTouchEvent", { type: step ? "touchMove" : "touchStart", touchPoints });
+    }
+    await touches.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+  await drag(0, 60, 0);
+  await drag(1, 130, 200);
+  await drag(2, 170, 5);
+  await phone.sees("Done · Synced");
+  assert.equal((await member.stored()).completions.length, 1);
+  assert.equal(new URL(phone.page.url()).pathname, "/");
+});
+
 test("a note comes back exactly on another device, and 281 characters get a message and stay", async () => {
   const note = "  🤗👩‍👩‍👧 شكرًا لك\n\n<script>alert(1)</script> '); --  ";
   const member = await site.member();
@@ -155,17 +178,24 @@ test("a note comes back exactly on another device, and 281 characters get a mess
   assert.equal(await second.id("note").textContent(), note);
 });
 
-test("when the local write fails, the screen says so and does not show done", async () => {
+test("when the local write fails, the screen says so and does not show done, and a later tap works", async () => {
   const phone = await site.phoneOf(await site.member());
   await phone.page.workers()[0].evaluate(() => {
-    globalThis.FileSystemSyncAccessHandle.prototype.write = () => {
+    const files = globalThis.FileSystemSyncAccessHandle.prototype;
+    const { write } = files;
+    files.write = () => {
       throw new DOMException("The disk is full", "QuotaExceededError");
     };
+    globalThis.makeRoom = () => void (files.write = write);
   });
   await phone.logFirstIdea();
   await phone.sees(/^This couldn't be saved/);
   await phone.reads("streak", 0);
   await phone.reads("today-status", "Not done yet today");
+
+  await phone.page.workers()[0].evaluate(() => globalThis.makeRoom());
+  await phone.logFirstIdea();
+  await phone.sees("Done · Synced");
 });
 
 test("a second tab says why it waits, and carries on when the first closes", async () => {

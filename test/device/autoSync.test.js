@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setImmediate as settle } from "node:timers/promises";
+import { AFTER_DRAWING_MS } from "../../constants/app.js";
 import { nextSyncDelay, startAutoSync } from "../../sync/autoSync.js";
 import { HOUR_MS, MINUTE_MS } from "../../utils/dates.js";
 import { householdServer, logAct } from "../support/household.js";
@@ -34,7 +35,7 @@ async function runningPhone(t, startAt) {
     while (phone.state.syncing);
     return requests;
   };
-  assert.equal(await running.pass(0), 1, "it syncs as soon as it starts");
+  assert.equal(await running.pass(AFTER_DRAWING_MS), 1, "it syncs as soon as it starts");
   return running;
 }
 
@@ -43,9 +44,9 @@ const unreachable = () => Promise.reject(new TypeError("Network request failed")
 test("it syncs after a write, on waking, and every five minutes", async (t) => {
   const { phone, pass, wake } = await runningPhone(t);
   await logAct(phone);
-  assert.deepEqual([await pass(0), phone.state.pending], [1, []]);
+  assert.deepEqual([await pass(AFTER_DRAWING_MS), phone.state.pending], [1, []]);
   wake();
-  assert.equal(await pass(0), 1);
+  assert.equal(await pass(AFTER_DRAWING_MS), 1);
   assert.deepEqual([await pass(5 * MINUTE_MS - 1), await pass(1)], [0, 1]);
 });
 
@@ -54,10 +55,10 @@ test("the wait doubles with each failure, and starts again on waking", async (t)
   const { phone, pass, wake } = running;
   running.network = unreachable;
   await logAct(phone);
-  await pass(0);
+  await pass(AFTER_DRAWING_MS);
   for (const wait of [2000, 4000, 8000]) assert.deepEqual([await pass(wait - 1), await pass(1)], [0, 1]);
   wake();
-  assert.equal(await pass(0), 1);
+  assert.equal(await pass(AFTER_DRAWING_MS), 1);
   running.network = (send) => send();
   assert.deepEqual([await pass(2000), phone.state.pending], [1, []]);
 });
@@ -65,7 +66,7 @@ test("the wait doubles with each failure, and starts again on waking", async (t)
 test("an app left open offline moves to the next day at midnight", async (t) => {
   const running = await runningPhone(t, "2027-01-01T23:59:30Z");
   running.network = unreachable;
-  await running.pass(29_999);
+  await running.pass(29_999 - AFTER_DRAWING_MS);
   assert.equal(running.phone.state.today, "2027-01-01");
   await running.pass(1);
   assert.equal(running.phone.state.today, "2027-01-02");

@@ -80,12 +80,12 @@ test("privacy 5: a screen that crashes is reported by its place in the code, and
   const { phone } = await watchedPhone();
   await signInWithReports(phone);
   const mend = await phone.page.evaluateHandle((marker) => {
-    const { normalize } = String.prototype;
-    const replace = (value) => Object.defineProperty(String.prototype, "normalize", { value }) && null;
-    replace(() => {
+    const strings = Object.getPrototypeOf("");
+    const { normalize } = strings;
+    strings.normalize = () => {
       throw new TypeError(marker);
-    });
-    return () => replace(normalize);
+    };
+    return () => void (strings.normalize = normalize);
   }, MARKER);
   await phone.tab("Browse");
   await phone.sees("Something went wrong");

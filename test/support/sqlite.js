@@ -43,9 +43,11 @@ export function nodeSqlite({ dir, beforeStatement = () => {} } = {}) {
         admit(sql);
         file.exec(sql);
       }
+      const runAsync = async (sql, values = []) => prepared(sql).run(values);
       return {
         execAsync,
-        runAsync: async (sql, values = []) => prepared(sql).run(values),
+        runAsync,
+        prepareAsync: async (sql) => ({ executeAsync: (values) => runAsync(sql, values) }),
         getAllAsync: async (sql, values = []) => prepared(sql).all(values),
         async closeAsync() {
           closed = true;
