@@ -38,7 +38,7 @@ export const addReferral = (trx, { referrerId, refereeId, now }) =>
  * Two locks must be taken in a fixed order, so on finding a referrer it lets go and starts again with both.
  */
 export async function withMemberAndReferrer(services, memberId, work, referrerId) {
-  const outcome = await services.db.transaction().execute(async (trx) => {
+  const outcome = await services.transact(async (trx) => {
     const locked = await lockMembers(services, trx, referrerId ? [memberId, referrerId] : [memberId]);
     const member = stillThere(locked.get(memberId));
     const waiting = member.hasActed ? undefined : (await referralOf(trx, memberId))?.referrerId;

@@ -11,9 +11,11 @@ export function connectPostgres(connectionString) {
   // A lost connection fails its query, and the pool opens another. Left unheard, the same event would end the process.
   const ignore = () => {};
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   return {
-    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    db,
     engine: "postgres",
+    transact: (work) => db.transaction().execute(work),
     tableOptions: sql``,
     beforeMigrating: async () => {},
     lockSchema: (trx) => sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),

@@ -1,5 +1,6 @@
 import Sqlite from "better-sqlite3";
 import { Kysely, SqliteDialect, sql } from "kysely";
+import { shareCommits } from "./sharedCommits.js";
 
 const STATEMENTS_KEPT = 300;
 
@@ -23,6 +24,8 @@ export function connectSqlite(path) {
   const file = new Sqlite(path);
   file.pragma("synchronous = FULL");
   file.pragma("foreign_keys = ON");
+  // Copying the log back less often writes each busy index page once, not many times.
+  file.pragma("wal_autocheckpoint = 8000");
   file.pragma("secure_delete = ON");
   const db = new Kysely({ dialect: new SqliteDialect({ database: withKeptStatements(file) }) });
 
@@ -35,6 +38,7 @@ export function connectSqlite(path) {
   return {
     db,
     engine: "sqlite",
+    transact: shareCommits(db),
     tableOptions: sql`without rowid`,
     /** Writes to the file, so it waits until the format is known to be ours. */
     beforeMigrating: () => sql`pragma journal_mode = wal`.execute(db),

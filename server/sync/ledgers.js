@@ -41,6 +41,7 @@ export async function saveLedger(trx, member, { ledger, writes, now }) {
     version,
   };
   await appendFeed(trx, member.id, numbered);
-  await updateMember(trx, member.id, values);
+  const changed = Object.keys(values).filter((column) => values[column] !== member[column]);
+  await updateMember(trx, member.id, pick(values, changed));
   return { member: { ...member, ...values }, writes: numbered };
 }
