@@ -69,7 +69,7 @@ function Ranking() {
       tab
       list
       title="Leaderboard"
-      subtitle={page ? `Updated ${inWords(page.fetchedAt)}` : "By current streak"}
+      subtitle={page && !remote.problem ? `Updated ${inWords(page.fetchedAt)}` : "By current streak"}
       accessory={<RoundButton icon="refresh" label="Refresh" onPress={pull.run} />}
       foot={page && <Place entry={page.own} pinned />}
     >

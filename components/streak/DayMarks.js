@@ -62,7 +62,7 @@ const useStyles = themedStyles(({ colors }) => ({
   paused: { backgroundColor: colors.sunken },
   missed: { borderColor: colors.outline },
   free: { borderColor: colors.outline },
-  future: { borderColor: colors.line, borderStyle: "dashed" },
+  future: { borderColor: colors.dashes, borderStyle: "dashed" },
   open: { backgroundColor: colors.card },
   none: {},
 }));

@@ -1,8 +1,11 @@
-import { useId } from "react";
+import { useId, useState } from "react";
+import { View } from "react-native";
 import { TextInput } from "react-native-paper";
 import { themedStyles } from "../../context/theme";
-import { RADIUS } from "../../src/design";
+import { RADIUS, SPACE, TARGET } from "../../src/design";
+import { Icon } from "./Icon";
 import { Column } from "./layout";
+import { Tap } from "./Tap";
 import { Words } from "./Words";
 
 const EXACT = { autoCapitalize: "none", autoCorrect: false, spellCheck: false };
@@ -24,6 +27,8 @@ export function Field({ label, labelHidden = false, kind = "text", hint, problem
   const styles = useStyles();
   const noteId = useId();
   const note = problem ?? hint;
+  const secret = Boolean(KINDS[kind].secureTextEntry);
+  const [shown, setShown] = useState(false);
   return (
     <Column gap="xs">
       {!labelHidden && (
@@ -31,19 +36,31 @@ export function Field({ label, labelHidden = false, kind = "text", hint, problem
           {label}
         </Words>
       )}
-      <TextInput
-        {...KINDS[kind]}
-        {...input}
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={Boolean(problem)}
-        aria-describedby={note ? noteId : undefined}
-        error={Boolean(problem)}
-        maxFontSizeMultiplier={0}
-        style={styles.field}
-        contentStyle={[styles.input, input.multiline && styles.tall]}
-        outlineStyle={styles.outline}
-      />
+      <View style={styles.box}>
+        <TextInput
+          {...KINDS[kind]}
+          {...input}
+          secureTextEntry={secret && !shown}
+          mode="outlined"
+          aria-label={label}
+          aria-invalid={Boolean(problem)}
+          aria-describedby={note ? noteId : undefined}
+          error={Boolean(problem)}
+          maxFontSizeMultiplier={0}
+          style={styles.field}
+          contentStyle={[styles.input, input.multiline && styles.tall, secret && styles.besideEye]}
+          outlineStyle={styles.outline}
+        />
+        {secret && (
+          <Tap
+            aria-label={`${shown ? "Hide" : "Show"} ${label.toLowerCase()}`}
+            onPress={() => setShown(!shown)}
+            style={styles.eye}
+          >
+            <Icon name={shown ? "hide" : "show"} tone="muted" />
+          </Tap>
+        )}
+      </View>
       {note && (
         <Words id={noteId} kind="small" tone={problem ? "danger" : "muted"} role={problem ? "alert" : undefined}>
           {note}
@@ -54,6 +71,9 @@ export function Field({ label, labelHidden = false, kind = "text", hint, problem
 }
 
 const useStyles = themedStyles(({ text }) => ({
+  box: { justifyContent: "center" },
+  eye: { position: "absolute", right: SPACE.xs, alignItems: "center", justifyContent: "center" },
+  besideEye: { marginRight: TARGET - SPACE.md },
   field: { fontSize: text.body.fontSize },
   input: { fontFamily: text.body.fontFamily, minWidth: 0 },
   tall: { minHeight: 112, paddingTop: 14, paddingBottom: 14 },

@@ -8,6 +8,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Flame from "lucide-react-native/icons/flame";
 import Gift from "lucide-react-native/icons/gift";
 import HandHeart from "lucide-react-native/icons/hand-heart";
@@ -35,6 +37,7 @@ const GLYPHS = {
   forward: ChevronRight,
   friends: Users,
   gift: Gift,
+  hide: EyeOff,
   home: House,
   info: Info,
   missed: Minus,
@@ -46,6 +49,7 @@ const GLYPHS = {
   search: Search,
   settings: Settings,
   shield: ShieldCheck,
+  show: Eye,
   synced: CloudCheck,
   trophy: Trophy,
   work: Briefcase,

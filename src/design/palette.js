@@ -30,6 +30,8 @@ export function paletteFor({ scheme, accent, highContrast }) {
   return {
     ...greys,
     tint,
+    /** For dashes, which read fainter than a line of the same colour. */
+    dashes: blend(greys.line, greys.outline, 0.45),
     text: highContrast ? ink : text,
     muted: legible(muted, needs),
     danger: legible(danger, needs),

@@ -1,4 +1,4 @@
-export const TYPE = {
+const TYPE = {
   hero: { face: "bold", fontSize: 56, lineHeight: 62 },
   title: { face: "bold", fontSize: 28, lineHeight: 34 },
   heading: { face: "bold", fontSize: 18, lineHeight: 24 },

@@ -53,6 +53,17 @@ test("a taken email, a bad code, a wrong password and no network each show inlin
   await phone.synced();
 });
 
+test("a password is hidden until the member asks to see it", async () => {
+  const phone = await site.phone();
+  await phone.fill({ Password: PASSWORD });
+  const hidden = async () => (await phone.field("Password").getAttribute("type")) === "password";
+  assert.equal(await hidden(), true);
+  await phone.tap("Show password");
+  assert.deepEqual([await hidden(), await phone.field("Password").inputValue()], [false, PASSWORD]);
+  await phone.tap("Hide password");
+  assert.equal(await hidden(), true);
+});
+
 test("a passkey added at sign-up signs the member in", async () => {
   const phone = await withAuthenticator(await site.phone());
   await phone.control("switch", /^Add a passkey too/).click();
