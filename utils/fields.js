@@ -33,35 +33,35 @@ export const cleanEmail = (text) =>
     .toLowerCase()
     .replace(/\u2019/g, "'");
 
-export function emailProblem(email) {
+function emailProblem(email) {
   if (email.length > EMAIL_MAX) return `An email address has up to ${EMAIL_MAX} characters.`;
   const wellFormed = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email) && !/[,;:<>()\p{Cc}\p{Cs}]/u.test(email);
   return wellFormed ? null : "Enter an email address, like name@example.com.";
 }
 
 /** The same password typed on two keyboards can differ in how its accents are encoded. */
-export const cleanPassword = (text) => text.normalize("NFKC");
+const cleanPassword = (text) => text.normalize("NFKC");
 
-export function passwordProblem(password) {
+function passwordProblem(password) {
   const length = countCharacters(password);
   if (length < PASSWORD_MIN) return `Use at least ${PASSWORD_MIN} characters.`;
   return length > PASSWORD_MAX ? `Use up to ${PASSWORD_MAX} characters.` : null;
 }
 
-export const cleanUsername = (text) => latinDigits(tidy(text));
+const cleanUsername = (text) => latinDigits(tidy(text));
 
-export function usernameProblem(username) {
+function usernameProblem(username) {
   if (/\W/.test(username)) return "Use only the letters A to Z, digits and underscores.";
   const fits = username.length >= USERNAME_MIN && username.length <= USERNAME_MAX;
   return fits ? null : `Use ${USERNAME_MIN} to ${USERNAME_MAX} characters.`;
 }
 
-export const cleanReferralCode = (text) =>
+const cleanReferralCode = (text) =>
   latinDigits(tidy(text))
     .replace(/[\s\u2010-\u2015-]/g, "")
     .toUpperCase();
 
-export const referralCodeProblem = (code) =>
+const referralCodeProblem = (code) =>
   code.length === REFERRAL_CODE_LENGTH && !/\W/.test(code)
     ? null
     : `A referral code has ${REFERRAL_CODE_LENGTH} letters and digits.`;
@@ -71,12 +71,12 @@ export function noteProblem(note) {
   return over > 0 ? `A note holds up to ${NOTE_MAX} characters. This one is ${over} over.` : null;
 }
 
-export const cleanConfirmation = (text) => tidy(text).toUpperCase();
+const cleanConfirmation = (text) => tidy(text).toUpperCase();
 
-export const confirmationProblem = (word) => (word === DELETE_WORD ? null : `Type ${DELETE_WORD} to confirm.`);
+const confirmationProblem = (word) => (word === DELETE_WORD ? null : `Type ${DELETE_WORD} to confirm.`);
 
 /** Reads 22:00, 22.00, 2200, 22, 22h30 or 10 pm as HH:MM. Anything else comes back as typed. */
-export function cleanTime(text) {
+function cleanTime(text) {
   const match = /^(\d{1,2})(?:[:.,h ]?(\d\d)|h)? ?(?:([ap])\.? ?m?\.?)?$/.exec(latinDigits(tidy(text)).toLowerCase());
   if (!match) return text;
   const [, hour, minute = "00", half] = match;

@@ -9,11 +9,10 @@ import { dateIn, instantOf } from "./zones.js";
 const DUE_DAYS = 7;
 
 /** Quiet hours include their start and not their end, and may cross midnight. Equal times mean none. */
-export const isQuiet = (time, { quietStart, quietEnd }) =>
+const isQuiet = (time, { quietStart, quietEnd }) =>
   quietStart <= quietEnd ? quietStart <= time && time < quietEnd : time >= quietStart || time < quietEnd;
 
-export const reminderTimes = (settings) =>
-  FREQUENCIES[settings.frequency].times.filter((time) => !isQuiet(time, settings));
+const reminderTimes = (settings) => FREQUENCIES[settings.frequency].times.filter((time) => !isQuiet(time, settings));
 
 export const allSilenced = (settings) => settings.frequency !== "off" && reminderTimes(settings).length === 0;
 

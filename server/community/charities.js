@@ -9,7 +9,7 @@ import { Problem } from "../problem.js";
 const monthFor = (member, now) => monthOf(dateIn(now, member.settings.timezone));
 
 /** A month with no list of its own shows the seeded examples, which have no month. */
-export async function charitiesOf(db, month) {
+async function charitiesOf(db, month) {
   const listed = (operator, value) =>
     db.selectFrom("charities").select(["id", "name"]).where("month", operator, value).orderBy("name").execute();
   const own = await listed("=", month);

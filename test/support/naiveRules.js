@@ -4,7 +4,7 @@ const HOUR = 3_600_000;
 
 const utcDay = (instant) => new Date(instant).toISOString().slice(0, 10);
 
-export const addDays = (date, days) => utcDay(Date.parse(date) + days * 24 * HOUR);
+const addDays = (date, days) => utcDay(Date.parse(date) + days * 24 * HOUR);
 
 const formats = {};
 export const localDate = (instant, timeZone) =>

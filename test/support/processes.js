@@ -10,9 +10,12 @@ const CLI = fileURLToPath(new URL("../../server/cli.js", import.meta.url));
 const running = new Set();
 process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
 
-function launch(args, env, script = CLI) {
+function launch(args, env, { script = CLI, cwd } = {}) {
   // Nothing is inherited, so that a developer's own DATABASE_URL never reaches a test.
-  const child = spawn(process.execPath, [script, ...args], { env: { PORT: "0", AUTH_ATTEMPTS: "1000000", ...env } });
+  const child = spawn(process.execPath, [script, ...args], {
+    cwd,
+    env: { PORT: "0", AUTH_ATTEMPTS: "1000000", ...env },
+  });
   running.add(child);
   const output = { stdout: "", stderr: "" };
   for (const stream of Object.keys(output)) child[stream].on("data", (text) => (output[stream] += text));
@@ -23,9 +26,9 @@ function launch(args, env, script = CLI) {
 /** Runs to its end. Gives `{ code, stdout, stderr }`. */
 export const runCli = (args, env) => launch(args, env).ended;
 
-/** A listening server with the API helpers. `stop(signal)` gives what runCli does. */
-export async function serverProcess(env, clock = manualClock(Date.now()), script = CLI) {
-  const { child, output, ended } = launch([], env, script);
+/** A listening server with the API helpers. `stop(signal)` gives what runCli does. `place` is `{ script, cwd }`. */
+export async function serverProcess(env, clock = manualClock(Date.now()), place) {
+  const { child, output, ended } = launch([], env, place);
   const failed = await Promise.race([ended, once(child.stdout, "data").then(() => null)]);
   if (failed) throw new Error(`The server didn't start: ${failed.stderr}`);
   const [url] = /http:\S+/.exec(output.stdout);

@@ -23,7 +23,7 @@ export const newEmail = () => `${randomUUID()}@example.com`;
 /**
  * Calls to the API as a test makes them. `send(method, url, headers, payload)` gives `{ status, headers, text }`.
  */
-export function apiHelpers(send, clock) {
+function apiHelpers(send, clock) {
   async function call(method, path, { token, body, headers } = {}) {
     const all = {
       ...(token && { authorization: `Bearer ${token}` }),

@@ -8,7 +8,7 @@ import { PASSWORD, apiAt, newEmail } from "./server.js";
 export const PHONE = { viewport: { width: 390, height: 844 }, timezoneId: "UTC", locale: "en-US" };
 
 /** A Wednesday morning. */
-export const MORNING = Date.parse("2027-03-10T09:00Z");
+const MORNING = Date.parse("2027-03-10T09:00Z");
 
 /** What a member does on a page, in the words that they see. */
 export function asPhone(page) {
