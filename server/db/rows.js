@@ -1,5 +1,7 @@
 // The columns whose stored form differs from their value. A column's name means the same in every table.
 
+import { sql } from "kysely";
+
 const JSON_TEXT = { store: JSON.stringify, read: JSON.parse };
 const FLAG = { store: Number, read: Boolean };
 
@@ -18,9 +20,9 @@ const CODECS = {
 };
 
 function convert(row, way) {
-  const converted = {};
-  for (const [column, value] of Object.entries(row)) {
-    converted[column] = value !== null && CODECS[column] ? CODECS[column][way](value) : value;
+  const converted = { ...row };
+  for (const column in row) {
+    if (row[column] !== null && CODECS[column]) converted[column] = CODECS[column][way](row[column]);
   }
   return converted;
 }
@@ -29,7 +31,11 @@ export const toStored = (row) => convert(row, "store");
 
 export const fromStored = (row) => convert(row, "read");
 
-export const pick = (row, columns) => Object.fromEntries(columns.map((column) => [column, row[column]]));
+export function pick(row, columns) {
+  const picked = {};
+  for (const column of columns) picked[column] = row[column];
+  return picked;
+}
 
 export const isUniqueViolation = ({ code }) => code === "23505" || /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(code);
 
@@ -39,10 +45,9 @@ export const isMissingMember = ({ code }) => code === "23503" || code === "SQLIT
 /** Inserts `rows`, replacing any that have the same `keys`. */
 export function upsert(db, table, keys, rows) {
   const others = Object.keys(rows[0]).filter((column) => !keys.includes(column));
-  const replacements = (eb) => Object.fromEntries(others.map((column) => [column, eb.ref(`excluded.${column}`)]));
-  return db
-    .insertInto(table)
-    .values(rows.map(toStored))
-    .onConflict((conflict) => conflict.columns(keys).doUpdateSet(replacements))
-    .execute();
+  // As text, since building this clause part by part costs more than running the statement. The names are the code's.
+  const replacing = sql.raw(
+    `on conflict ("${keys.join('", "')}") do update set ${others.map((column) => `"${column}" = excluded."${column}"`)}`,
+  );
+  return db.insertInto(table).values(rows.map(toStored)).modifyEnd(replacing).execute();
 }

@@ -33,13 +33,12 @@ export async function saveLedger(trx, member, { ledger, writes, now }) {
   const numbered = lastWrites(writes).map((write, index) => ({ ...write, version: member.version + index + 1 }));
   const version = member.version + numbered.length + 1;
   const changedYears = Object.keys(ledger.years).filter((year) => ledger.years[year] !== member.years[year]);
-  const values = {
-    ...pick(ledger.profile, RULED_COLUMNS),
-    ...nextStanding(lapseStanding(member, ledgerOf(member), now), ledger, now),
+  const standing = nextStanding(lapseStanding(member, ledgerOf(member), now), ledger, now);
+  const values = Object.assign(pick(ledger.profile, RULED_COLUMNS), standing, {
     years: ledger.years,
     yearVersions: { ...member.yearVersions, ...Object.fromEntries(changedYears.map((year) => [year, version])) },
     version,
-  };
+  });
   await appendFeed(trx, member.id, numbered);
   const changed = Object.keys(values).filter((column) => values[column] !== member[column]);
   await updateMember(trx, member.id, pick(values, changed));
