@@ -5,6 +5,7 @@ import { STARTING_TOKENS } from "../../constants/streak.js";
 import { emptyTables } from "../../utils/rules/draft.js";
 import { dateIn } from "../../utils/zones.js";
 import { fromStored, pick, toStored } from "../db/rows.js";
+import { updateById } from "../db/writes.js";
 import { Problem } from "../problem.js";
 import { accountDeleted } from "./sessions.js";
 
@@ -70,5 +71,4 @@ export async function lockMembers({ locking }, trx, ids) {
   return members;
 }
 
-export const updateMember = (db, id, values) =>
-  db.updateTable("members").set(toStored(values)).where("id", "=", id).execute();
+export const updateMember = (db, id, values) => updateById(db, "members", id, values);

@@ -2,7 +2,8 @@ import { CHARITY_PICKS } from "../../constants/limits.js";
 import { monthOf } from "../../utils/dates.js";
 import { dateIn } from "../../utils/zones.js";
 import { findMember, stillThere } from "../accounts/members.js";
-import { fromStored, upsert } from "../db/rows.js";
+import { fromStored } from "../db/rows.js";
+import { upsert } from "../db/writes.js";
 import { TEXT, objectOf } from "../http/forms.js";
 import { Problem } from "../problem.js";
 

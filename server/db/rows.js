@@ -1,7 +1,5 @@
 // The columns whose stored form differs from their value. A column's name means the same in every table.
 
-import { sql } from "kysely";
-
 const JSON_TEXT = { store: JSON.stringify, read: JSON.parse };
 const FLAG = { store: Number, read: Boolean };
 
@@ -41,13 +39,3 @@ export const isUniqueViolation = ({ code }) => code === "23505" || /^SQLITE_CONS
 
 /** Every foreign key points at `members`. */
 export const isMissingMember = ({ code }) => code === "23503" || code === "SQLITE_CONSTRAINT_FOREIGNKEY";
-
-/** Inserts `rows`, replacing any that have the same `keys`. */
-export function upsert(db, table, keys, rows) {
-  const others = Object.keys(rows[0]).filter((column) => !keys.includes(column));
-  // As text, since building this clause part by part costs more than running the statement. The names are the code's.
-  const replacing = sql.raw(
-    `on conflict ("${keys.join('", "')}") do update set ${others.map((column) => `"${column}" = excluded."${column}"`)}`,
-  );
-  return db.insertInto(table).values(rows.map(toStored)).modifyEnd(replacing).execute();
-}

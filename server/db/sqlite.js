@@ -13,7 +13,8 @@ function withKeptStatements(file) {
       if (!statements.has(text)) {
         if (statements.size >= STATEMENTS_KEPT) statements.clear();
         // Taking the write lock up front makes a transaction wait for an operator's command, not fail midway.
-        statements.set(text, file.prepare(text === "begin" ? "begin immediate" : text));
+        // Marks like $1 come from writes.js, and stand in order.
+        statements.set(text, file.prepare(text === "begin" ? "begin immediate" : text.replace(/\$\d+/g, "?")));
       }
       return statements.get(text);
     },

@@ -1,7 +1,8 @@
 // A member's feed: every write to their synced rows, numbered by a version that rises under the member's lock.
 
 import { SYNC_PAGE_WRITES } from "../../constants/limits.js";
-import { fromStored, upsert } from "../db/rows.js";
+import { fromStored } from "../db/rows.js";
+import { insert, upsert } from "../db/writes.js";
 
 /** The synced tables, each with the column that names a row. */
 const KEYS = { completions: "id", repairs: "date", pauses: "id", notifications: "id" };
@@ -48,6 +49,6 @@ export async function appendFeed(trx, memberId, writes) {
     if (removals.length === 0) continue;
     const gone = removals.map((removal) => removal.key);
     await trx.deleteFrom(table).where("memberId", "=", memberId).where(key, "in", gone).execute();
-    await trx.insertInto("removals").values(removals).execute();
+    await insert(trx, "removals", removals);
   }
 }

@@ -1,5 +1,6 @@
 import { applyChanges } from "../../utils/rules/changes.js";
 import { isId, isWellFormed } from "../../utils/rules/shapes.js";
+import { insert } from "../db/writes.js";
 import { loadLedger, saveLedger } from "./ledgers.js";
 import { grantNotice, rollbackNotice } from "./notices.js";
 
@@ -41,7 +42,7 @@ export async function pushChanges(trx, member, { changes, referred, now }) {
     changeId: id,
     refusal: outcomes[index].refusal,
   }));
-  await trx.insertInto("answers").values(receipts).execute();
+  await insert(trx, "answers", receipts);
   for (const { changeId, refusal } of receipts) known.set(changeId, refusal);
 
   return { answers: answers(), ...(await saveLedger(trx, member, { ledger, writes, now })) };
