@@ -9,7 +9,11 @@ const MARKER = "m4rk3r";
 const sentry = await standIn();
 const site = await startSite({ env: { SENTRY_DSN: sentry.dsn } });
 after(() => site.close());
-afterEach(() => Promise.all([site.reset(), sentry.received.splice(0)]));
+afterEach(async () => {
+  // A page can still send a report until it is closed.
+  await site.reset();
+  sentry.received.splice(0);
+});
 
 /** `prepare(context)` runs before the app opens. `loads` counts the fetches of Sentry's code. */
 async function watchedPhone(prepare) {
@@ -44,12 +48,18 @@ const reportsArrive = (count) => eventually(() => assert.equal(sentry.received.l
 
 const leaked = (strings) => strings.filter((text) => JSON.stringify(sentry.received).includes(text));
 
-test("privacy 5: errors reach Sentry with none of their markers, and only while a member is signed in", async () => {
-  const { phone, loads } = await watchedPhone();
+/** A last request of the test's own shows that whatever the errors set off has had time to arrive. */
+async function sentBeforeSignIn(phone) {
   await phone.sees("One kind act a day.");
   await throwMarkers(phone);
-  await phone.installed();
-  assert.deepEqual([loads, sentry.received], [[], []]);
+  await phone.page.waitForTimeout(500);
+  await phone.page.evaluate((url) => fetch(url).then(() => {}), `${sentry.origin}/last`);
+  return sentry.received.splice(0).flatMap(({ url }) => (url === "/last" ? [] : url));
+}
+
+test("privacy 5: errors reach Sentry with none of their markers, and only while a member is signed in", async () => {
+  const { phone, loads } = await watchedPhone();
+  assert.deepEqual([await sentBeforeSignIn(phone), loads], [[], []]);
 
   const member = await signInWithReports(phone);
   const { token } = JSON.parse(await phone.page.evaluate(() => localStorage.session));
@@ -130,6 +140,12 @@ test("privacy 5: a build planted without the list of allowed fields fails the ch
   await throwMarkers(phone);
   await reportsArrive(3);
   assert.deepEqual(leaked([MARKER]), [MARKER]);
+});
+
+test("privacy 5: a planted report before sign-in fails the check", async () => {
+  const planted = `addEventListener("error", () => navigator.sendBeacon("${sentry.origin}/early"))`;
+  const { phone } = await watchedPhone((context) => context.addInitScript(planted));
+  assert.deepEqual(await sentBeforeSignIn(phone), ["/early"]);
 });
 
 test("privacy 5: with no DSN, Sentry's code is never fetched", async (t) => {
