@@ -5,7 +5,7 @@ import { STARTING_TOKENS } from "../../constants/streak.js";
 import { emptyTables } from "../../utils/rules/draft.js";
 import { dateIn } from "../../utils/zones.js";
 import { fromStored, pick, toStored } from "../db/rows.js";
-import { updateById } from "../db/writes.js";
+import { select, updateById } from "../db/statements.js";
 import { Problem } from "../problem.js";
 import { accountDeleted } from "./sessions.js";
 
@@ -62,10 +62,10 @@ export async function createMember(trx, details) {
 }
 
 /** Locks members until the transaction ends, always in the order of their ids. A Map by id of those that exist. */
-export async function lockMembers({ locking }, trx, ids) {
+export async function lockMembers({ rowLock }, trx, ids) {
   const members = new Map();
   for (const id of [...ids].sort()) {
-    const row = await locking(trx.selectFrom("members").selectAll().where("id", "=", id)).executeTakeFirst();
+    const [row] = await select(trx, "members", { id }, rowLock);
     if (row) members.set(id, fromStored(row));
   }
   return members;

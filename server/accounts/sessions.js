@@ -1,5 +1,6 @@
 import { SESSION_IDLE_DAYS } from "../../constants/limits.js";
 import { DAY_MS } from "../../utils/dates.js";
+import { select } from "../db/statements.js";
 import { Problem } from "../problem.js";
 import { randomSecret, sha256 } from "./secrets.js";
 
@@ -36,11 +37,7 @@ async function refuse(db, token) {
 export async function authenticate(db, authorization, now) {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? "")?.[1] ?? "";
   const tokenHash = sha256(token);
-  const session = await db
-    .selectFrom("sessions")
-    .select(["memberId", "usedAt"])
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+  const [session] = await select(db, "sessions", { tokenHash });
   if (!session || session.usedAt < sessionsExpireBefore(now)) return refuse(db, token);
   if (now - session.usedAt >= DAY_MS) {
     await db.updateTable("sessions").set({ usedAt: now }).where("tokenHash", "=", tokenHash).execute();

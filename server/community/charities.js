@@ -3,7 +3,7 @@ import { monthOf } from "../../utils/dates.js";
 import { dateIn } from "../../utils/zones.js";
 import { findMember, stillThere } from "../accounts/members.js";
 import { fromStored } from "../db/rows.js";
-import { upsert } from "../db/writes.js";
+import { upsert } from "../db/statements.js";
 import { TEXT, objectOf } from "../http/forms.js";
 import { Problem } from "../problem.js";
 

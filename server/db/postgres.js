@@ -19,9 +19,9 @@ export function connectPostgres(connectionString) {
     tableOptions: sql``,
     beforeMigrating: async () => {},
     lockSchema: (trx) => sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
-    locking: (query) => query.forNoKeyUpdate(),
+    rowLock: "for no key update",
     // Also holds off new rows that point at this one. Strengthening a weaker lock later can deadlock.
-    lockingToDelete: (query) => query.forUpdate(),
+    rowLockToDelete: "for update",
     skippingLocked: (query) => query.forNoKeyUpdate().skipLocked(),
     // Autovacuum reclaims deleted rows.
     scrub: async () => {},

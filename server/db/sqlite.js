@@ -13,7 +13,7 @@ function withKeptStatements(file) {
       if (!statements.has(text)) {
         if (statements.size >= STATEMENTS_KEPT) statements.clear();
         // Taking the write lock up front makes a transaction wait for an operator's command, not fail midway.
-        // Marks like $1 come from writes.js, and stand in order.
+        // Marks like $1 come from statements.js, and stand in order.
         statements.set(text, file.prepare(text === "begin" ? "begin immediate" : text.replace(/\$\d+/g, "?")));
       }
       return statements.get(text);
@@ -45,8 +45,8 @@ export function connectSqlite(path) {
     beforeMigrating: () => sql`pragma journal_mode = wal`.execute(db),
     // One writer at a time: being in a transaction is the lock.
     lockSchema: async () => {},
-    locking: (query) => query,
-    lockingToDelete: (query) => query,
+    rowLock: "",
+    rowLockToDelete: "",
     skippingLocked: (query) => query,
     /** Page splits leave stale copies of rows that `secure_delete` misses, and the log holds old pages. */
     async scrub() {

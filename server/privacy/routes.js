@@ -42,21 +42,21 @@ async function eraseMember(trx, memberId, now) {
 }
 
 export function privacyRoutes(api, services) {
-  const { db, clock, scrub, locking, lockingToDelete } = services;
+  const { db, clock, scrub, rowLock, rowLockToDelete } = services;
 
   const withMember = (memberId, lock, work) =>
     db.transaction().execute(async (trx) => {
-      stillThere((await lockMembers({ locking: lock }, trx, [memberId])).get(memberId));
+      stillThere((await lockMembers({ rowLock: lock }, trx, [memberId])).get(memberId));
       return work(trx, memberId, clock.now());
     });
 
   api.get("/account/export", { config: LIMITED }, async ({ session }) => ({
-    data: await withMember(session.memberId, locking, exportMember),
+    data: await withMember(session.memberId, rowLock, exportMember),
   }));
 
   api.post("/account/deletion", { schema: formSchema(FORMS.deletion) }, async ({ session, body }) => {
     readForm(FORMS.deletion, body);
-    await withMember(session.memberId, lockingToDelete, eraseMember);
+    await withMember(session.memberId, rowLockToDelete, eraseMember);
     await scrub();
     return {};
   });

@@ -2,7 +2,7 @@
 
 import { SYNC_PAGE_WRITES } from "../../constants/limits.js";
 import { fromStored } from "../db/rows.js";
-import { insert, upsert } from "../db/writes.js";
+import { insert, upsert } from "../db/statements.js";
 
 /** The synced tables, each with the column that names a row. */
 const KEYS = { completions: "id", repairs: "date", pauses: "id", notifications: "id" };

@@ -1,6 +1,6 @@
 import { applyChanges } from "../../utils/rules/changes.js";
 import { isId, isWellFormed } from "../../utils/rules/shapes.js";
-import { insert } from "../db/writes.js";
+import { insert, select } from "../db/statements.js";
 import { loadLedger, saveLedger } from "./ledgers.js";
 import { grantNotice, rollbackNotice } from "./notices.js";
 
@@ -8,12 +8,7 @@ const idOf = (change) => (isId(change?.id) ? change.id : null);
 
 /** A Map from each of these ids that was seen before to the refusal, or null, that it got then. */
 async function firstAnswers(trx, memberId, ids) {
-  const rows = await trx
-    .selectFrom("answers")
-    .select(["changeId", "refusal"])
-    .where("memberId", "=", memberId)
-    .where("changeId", "in", ids)
-    .execute();
+  const rows = await select(trx, "answers", { memberId, changeId: ids });
   return new Map(rows.map(({ changeId, refusal }) => [changeId, refusal]));
 }
 

@@ -3,6 +3,7 @@ import { ledgerOf } from "../accounts/members.js";
 import { countInSplit } from "../community/charities.js";
 import { payReferrer, withMemberAndReferrer } from "../community/referrals.js";
 import { pick } from "../db/rows.js";
+import { select } from "../db/statements.js";
 import { TEXT, objectOf } from "../http/forms.js";
 import { contentSince } from "../library/content.js";
 import { readFeed } from "./feed.js";
@@ -22,7 +23,7 @@ const BODY = objectOf(
 );
 
 async function exchange(trx, { member: before, referrer }, { body, now }) {
-  const meta = await trx.selectFrom("meta").select(["epoch", "contentVersion"]).executeTakeFirstOrThrow();
+  const [meta] = await select(trx, "meta", {});
   // A new device, or one that last synced with a database since replaced by its backup, starts from nothing.
   const restart =
     body.epoch !== meta.epoch ||
@@ -44,7 +45,8 @@ async function exchange(trx, { member: before, referrer }, { body, now }) {
   const feed = missed.more ? missed.writes : [...missed.writes, ...writes];
   const changedYears = Object.keys(member.years).filter((year) => member.yearVersions[year] > cursor);
   return {
-    ...meta,
+    epoch: meta.epoch,
+    contentVersion: meta.contentVersion,
     answers,
     restart,
     more: missed.more,

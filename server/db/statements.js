@@ -1,5 +1,5 @@
-// The writes of every sync, as text, since building them with Kysely costs more than running them. Tables and columns
-// are named by the code, and values only ever go as parameters.
+// The statements of every sync, as text, since building them with Kysely costs more than running them. Tables and
+// columns are named by the code, and values only ever go as parameters.
 
 import { CompiledQuery } from "kysely";
 import { toStored } from "./rows.js";
@@ -15,6 +15,15 @@ function run(db, write) {
       values,
     ),
   );
+}
+
+/** The stored rows that match all of `where`, which gives a column its value or a list of one or more. */
+export async function select(db, table, where, ending = "") {
+  const { rows } = await run(db, (mark) => {
+    const tests = Object.entries(where).map(([column, value]) => `"${column}" in (${[value].flat().map(mark)})`);
+    return `select * from "${table}" where ${["true", ...tests].join(" and ")} ${ending}`;
+  });
+  return rows;
 }
 
 /** `rows` all have the same columns. */
