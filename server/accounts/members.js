@@ -34,8 +34,8 @@ export const newMember = ({ email, passwordHash, timezone, now }) => ({
   ...{ version: 1, yearVersions: {}, streak: 0, streakAt: now, streakAfter: 0 },
 });
 
-export async function findMember(db, column, value) {
-  const row = await db.selectFrom("members").selectAll().where(column, "=", value).executeTakeFirst();
+export async function findMember(db, column, value, rowLock) {
+  const [row] = await select(db, "members", { [column]: value }, rowLock);
   return row && fromStored(row);
 }
 
@@ -65,8 +65,8 @@ export async function createMember(trx, details) {
 export async function lockMembers({ rowLock }, trx, ids) {
   const members = new Map();
   for (const id of [...ids].sort()) {
-    const [row] = await select(trx, "members", { id }, rowLock);
-    if (row) members.set(id, fromStored(row));
+    const member = await findMember(trx, "id", id, rowLock);
+    if (member) members.set(id, member);
   }
   return members;
 }
